@@ -14,3 +14,5 @@ export * from './time/wall-clock';
 export * from './rules/derived-ids';
 export * from './rules/reminder';
 export * from './rules/schedule';
+export * from './parser/parse-transcript';
+export { searchZones, zoneCity, type ZoneMatch } from './time/zones';
