@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+import { version } from './package.json';
+
+const APP_ID = process.env.APP_ID ?? 'app.voicetaskorganizer';
+const MICROPHONE_REASON = 'The microphone lets you say tasks, events and notes instead of typing them.';
+
+const config: ExpoConfig = {
+  name: 'Voice Organizer',
+  slug: 'voice-task-organizer',
+  version,
+  scheme: 'voiceorganizer',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: { foregroundImage: './assets/glyph.png', backgroundColor: '#6450c8' },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/favicon.png' },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/glyph.png', imageWidth: 200, backgroundColor: '#6450c8' }],
+    ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],
+    [
+      'expo-speech-recognition',
+      {
+        microphonePermission: MICROPHONE_REASON,
+        speechRecognitionPermission: 'Speech recognition turns what you say into text for you to review.',
+      },
+    ],
+  ],
+  extra: { serverUrl: process.env.SERVER_URL },
+};
+
+// Android's default of 6 MB for AsyncStorage holds fewer than 10,000 items.
+export default withGradleProperties(config, (gradle) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  const others = gradle.modResults.filter((line) => line.type !== 'property' || line.key !== key);
+  gradle.modResults = [...others, { type: 'property', key, value: '200' }];
+  return gradle;
+});

@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+
+/** A screen opened by a link has nothing behind it, so the way back is the Inbox. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function openCapture(mode: 'speak' | 'type'): void {
+  router.navigate(mode === 'type' ? '/capture?mode=type' : '/capture');
+}
