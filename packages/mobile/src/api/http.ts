@@ -1,0 +1,53 @@
+import { apiErrorSchema } from '@organizer/shared';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { ZodType } from 'zod';
+import { serverUrl } from '@/lib/server-url';
+
+const TIMEOUT_MS = 15_000;
+
+/** A call that did not succeed. `message` is fit to show; `status` is null when no answer came. */
+export class RequestFailure extends Error {
+  constructor(
+    message: string,
+    readonly status: number | null,
+    readonly code: string,
+  ) {
+    super(message);
+  }
+}
+
+interface Credentials {
+  token: () => string | null;
+  onRefused: () => void;
+}
+
+let credentials: Credentials = { token: () => null, onRefused: () => undefined };
+
+export function provideCredentials(source: Credentials): void {
+  credentials = source;
+}
+
+const client = axios.create({ baseURL: `${serverUrl()}/api/v1`, timeout: TIMEOUT_MS });
+
+function toFailure(error: unknown): RequestFailure {
+  const response = isAxiosError<unknown>(error) ? error.response : undefined;
+  if (!response)
+    return new RequestFailure("Can't reach the server. Check your connection.", null, 'unreachable');
+  const { data: refusal } = apiErrorSchema.safeParse(response.data);
+  const message = refusal?.message ?? `The server answered with error ${response.status}. Try again soon.`;
+  return new RequestFailure(message, response.status, refusal?.code ?? 'unexpected');
+}
+
+export async function request<Answer>(schema: ZodType<Answer>, config: AxiosRequestConfig): Promise<Answer> {
+  const token = credentials.token();
+  const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+  const response = await client.request<unknown>({ ...config, headers }).catch((error: unknown) => {
+    const failure = toFailure(error);
+    // A late refusal of an earlier session must not end the present one.
+    if (failure.status === 401 && token !== null && token === credentials.token()) credentials.onRefused();
+    throw failure;
+  });
+  const answer = schema.safeParse(response.data);
+  if (answer.success) return answer.data;
+  throw new RequestFailure("The server's answer could not be read.", response.status, 'unreadable');
+}

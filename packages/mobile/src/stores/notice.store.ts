@@ -1,0 +1,26 @@
+import { create } from 'zustand';
+import { announce } from '@/lib/announce';
+
+const NOTICE_MS = 5000;
+
+export interface Notice {
+  message: string;
+  undo?: () => unknown;
+}
+
+export const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function clearNotice(): void {
+  clearTimeout(timer);
+  useNoticeStore.setState({ notice: null });
+}
+
+/** Says what happened in one line, on screen and aloud, with Undo for five seconds when there is one. */
+export function say(message: string, undo?: () => unknown): void {
+  clearTimeout(timer);
+  timer = setTimeout(clearNotice, NOTICE_MS);
+  useNoticeStore.setState({ notice: { message, undo } });
+  announce(message);
+}

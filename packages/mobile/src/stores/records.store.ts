@@ -1,0 +1,81 @@
+import type { Profile } from '@organizer/shared';
+import { create } from 'zustand';
+import { postSync } from '@/api/endpoints/sync';
+import { newId } from '@/lib/ids';
+import { storage } from '@/lib/storage';
+import { Replica, type ReplicaView } from './sync/replica';
+import { createSyncScheduler, type SyncScheduler } from './sync/scheduler';
+import { emptyRowMaps, type Change, type Tables } from './sync/tables';
+
+const DEVICE_ID_KEY = 'device-id';
+
+export interface RecordsState extends ReplicaView {
+  /** The last sync did not reach the server. */
+  isOffline: boolean;
+}
+
+/** The signed-in account's data. Screens read only this; every edit goes through `commit`. */
+export const useRecords = create<RecordsState>(() => ({
+  tables: emptyRowMaps() as Tables,
+  pendingIds: new Set(),
+  refused: [],
+  syncedAt: null,
+  isStorageFailing: false,
+  isOffline: false,
+}));
+
+let account: { replica: Replica; scheduler: SyncScheduler } | null = null;
+
+async function loadDeviceId(): Promise<string> {
+  const stored = await storage.get(DEVICE_ID_KEY);
+  if (stored !== null) return stored;
+  const deviceId = newId();
+  await storage.set([[DEVICE_ID_KEY, deviceId]]);
+  return deviceId;
+}
+
+export async function openRecords(profile: Profile): Promise<void> {
+  const replica = await Replica.open({
+    profile,
+    deviceId: await loadDeviceId(),
+    storage,
+    exchange: postSync,
+    now: () => Date.now(),
+    newId,
+    publish: useRecords.setState,
+  });
+  const scheduler = createSyncScheduler(
+    () => replica.sync(),
+    (isOk) => useRecords.setState({ isOffline: !isOk }),
+  );
+  account = { replica, scheduler };
+}
+
+/** The tables stay in memory until the next account opens, because screens still read them as they leave. */
+export async function closeRecords(): Promise<void> {
+  const closing = account;
+  account = null;
+  closing?.scheduler.stop();
+  await closing?.replica.close();
+}
+
+export function requestSync(): Promise<boolean> {
+  return account?.scheduler.request() ?? Promise.resolve(false);
+}
+
+/** Applies the changes as one action, and resolves to whether they are safe on the device. */
+export async function commit(changes: Change[]): Promise<boolean> {
+  const isStored = (await account?.replica.commit(changes)) ?? false;
+  void requestSync();
+  return isStored;
+}
+
+export async function dismissRefused(opIds: string[]): Promise<void> {
+  await account?.replica.dismissRefused(opIds);
+}
+
+export function selectProfile({ tables }: RecordsState): Profile {
+  const [profile] = tables.profile.values();
+  if (!profile) throw new Error('The profile was read before an account was opened');
+  return profile;
+}
