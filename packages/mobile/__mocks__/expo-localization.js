@@ -1,0 +1,4 @@
+module.exports = {
+  getCalendars: jest.fn(() => [{ timeZone: 'America/New_York' }]),
+  getLocales: jest.fn(() => [{ languageTag: 'en-US' }]),
+};

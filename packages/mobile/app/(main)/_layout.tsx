@@ -1,0 +1,9 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+/** A screen opened by a link still has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tap } from '@/components/ui/Tap';
+import { Text } from '@/components/ui/Text';
+import { useNotice } from '@/hooks/useNotice';
+import { themedStyles } from '@/hooks/usePalette';
+import { radius, size, space } from '@/theme/scale';
+
+/** Floats over the content, so nothing moves when it comes or goes. */
+export function NoticeBar({ isAboveMic }: { isAboveMic: boolean }): ReactElement {
+  const styles = useStyles();
+  const { notice, undo } = useNotice();
+  return (
+    <View role="status" aria-live="polite" style={[styles.region, isAboveMic && styles.aboveMic]}>
+      {notice && (
+        <View style={styles.bar}>
+          <Text variant="detail" color="background" style={styles.message}>
+            {notice.message}
+          </Text>
+          {notice.undo && (
+            <Tap onPress={undo} style={styles.undo}>
+              <Text strong color="background">
+                Undo
+              </Text>
+            </Tap>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  region: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: space.sm },
+  aboveMic: { bottom: space.xl },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.target + space.xs,
+    borderRadius: radius.card,
+    backgroundColor: palette.text,
+  },
+  message: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  undo: { justifyContent: 'center', paddingHorizontal: space.lg },
+}));
