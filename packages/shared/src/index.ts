@@ -16,3 +16,7 @@ export * from './rules/reminder';
 export * from './rules/schedule';
 export * from './parser/parse-transcript';
 export { searchZones, zoneCity, type ZoneMatch } from './time/zones';
+export { AISLE_LABELS, aisleOf, isGroceryThing } from './groceries/aisle';
+export * from './groceries/split-amount';
+export * from './groceries/split-groceries';
+export * from './groceries/thing-key';

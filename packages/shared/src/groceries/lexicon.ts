@@ -1,0 +1,91 @@
+import type { Aisle } from '../schemas/aisle.schema';
+import { AISLE_WORDS } from './lexicon/aisles';
+import { DETERMINERS, FORMS, JOINERS, MODIFIERS, TAIL_OPENERS, TAIL_VERBS } from './lexicon/grammar';
+import { OTHER_GOODS } from './lexicon/other-goods';
+import { PAIRINGS } from './lexicon/pairings';
+import { loneStemOf, stemOf } from './words';
+
+/**
+ * A `head` ("sauce") completes the noun before it; a `maker` ("Heinz") leads the noun after it; a `form`
+ * ("slices") is a head that says nothing of the aisle.
+ */
+export type Role =
+  'thing' | 'head' | 'maker' | 'form' | 'modifier' | 'determiner' | 'joiner' | 'tail' | 'tail-verb';
+
+export interface Sense {
+  role: Role;
+  /** 'other' for goods that no grocer sells, and for words that name no goods. */
+  aisle: Aisle;
+  wordCount: number;
+}
+
+const LABELLED_ROLES: Record<string, Role> = { heads: 'head', makers: 'maker' };
+
+/**
+ * Spacing is left out, so that "corn starch" finds "cornstarch". Only the last word loses its plural, so that
+ * "eggs noodles" does not find "egg noodles".
+ */
+export function phraseKey(leadingKeys: string, lastKey: string): string {
+  return leadingKeys ? leadingKeys + stemOf(lastKey) : loneStemOf(lastKey);
+}
+
+function keyOfName(name: string): string {
+  const cut = name.lastIndexOf(' ');
+  return cut < 0 ? loneStemOf(name) : phraseKey(name.slice(0, cut).replace(/ /g, ''), name.slice(cut + 1));
+}
+
+/** A line is `a, b`, or `heads: a, b`, or `makers: a, b`, or a pattern such as `* sauce: soy, fish`. */
+function forEachName(source: string, visit: (name: string, role?: Role) => void): void {
+  for (const line of source.trim().split('\n')) {
+    const cut = line.indexOf(': ');
+    const label = cut < 0 ? '' : line.slice(0, cut);
+    const role = LABELLED_ROLES[label];
+    for (const name of line.slice(cut < 0 ? 0 : cut + 2).split(', ')) {
+      visit(label && !role ? label.replace('*', name) : name, role);
+    }
+  }
+}
+
+function buildSenses(): Map<string, Sense> {
+  const built = new Map<string, Sense>();
+  const add = (source: string, usualRole: Role, aisle: Aisle = 'other'): void =>
+    forEachName(source, (name, role = usualRole) => {
+      const key = keyOfName(name);
+      const wordCount = name.split(' ').length;
+      const earlier = built.get(key);
+      if (earlier) earlier.wordCount = Math.max(earlier.wordCount, wordCount);
+      else built.set(key, { role, aisle, wordCount });
+    });
+  add(JOINERS, 'joiner');
+  add(DETERMINERS, 'determiner');
+  add(TAIL_OPENERS, 'tail');
+  add(TAIL_VERBS, 'tail-verb');
+  add(FORMS, 'form');
+  for (const [aisle, source] of AISLE_WORDS) add(source, 'thing', aisle);
+  add(MODIFIERS, 'modifier');
+  add(OTHER_GOODS, 'thing');
+  return built;
+}
+
+function keysOf(source: string): Set<string> {
+  const keys = new Set<string>();
+  forEachName(source, (name) => keys.add(keyOfName(name)));
+  return keys;
+}
+
+// Built on first use, to keep the app's start quick.
+let senses: Map<string, Sense> | undefined;
+let pairings: { leads: Set<string>; nouns: Set<string> }[] | undefined;
+
+export function senseOf(key: string): Sense | undefined {
+  senses ??= buildSenses();
+  return senses.get(key);
+}
+
+/** Whether one thing names a kind of another ("mango" of "yogurt"); with no nouns given, of anything. */
+export function qualifies(leadKey: string, nounKeys?: string[]): boolean {
+  pairings ??= PAIRINGS.map(([leads, nouns]) => ({ leads: keysOf(leads), nouns: keysOf(nouns) }));
+  return pairings.some(
+    ({ leads, nouns }) => leads.has(leadKey) && (nounKeys?.some((key) => nouns.has(key)) ?? true),
+  );
+}

@@ -1,0 +1,3 @@
+export const ALCOHOL = `
+beer, wine, prosecco
+`;

@@ -1,0 +1,3 @@
+export const BAKERY = `
+bread, bagels, buns, rolls, tortillas, pita, naan, muffins, cake, crumpets, pie, hot dog buns
+`;

@@ -1,0 +1,3 @@
+export const BAKING = `
+flour, sugar, yeast, baking soda, 00 flour
+`;

@@ -1,0 +1,3 @@
+export const BREAKFAST = `
+cereal, oats, cheerios, granola
+`;

@@ -1,0 +1,3 @@
+export const DELI = `
+ham, salami, hummus, pepperoni, rotisserie chicken
+`;

@@ -1,0 +1,3 @@
+export const FROZEN = `
+ice cream, pizza, fish fingers
+`;

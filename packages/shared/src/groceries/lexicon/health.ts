@@ -1,0 +1,3 @@
+export const HEALTH = `
+ibuprofen, vitamins, band aids
+`;

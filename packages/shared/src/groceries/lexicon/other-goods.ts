@@ -1,0 +1,4 @@
+export const OTHER_GOODS = `
+heads: watch, table, maker
+shirt, socks, tickets
+`;

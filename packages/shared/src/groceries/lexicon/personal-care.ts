@@ -1,0 +1,3 @@
+export const PERSONAL_CARE = `
+soap, shampoo, toothpaste, deodorant, sunscreen
+`;

@@ -1,0 +1,3 @@
+export const PETS = `
+dog food, cat food, cat litter
+`;

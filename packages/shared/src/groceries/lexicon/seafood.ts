@@ -1,0 +1,3 @@
+export const SEAFOOD = `
+fish, salmon, shrimp, prawns, cod
+`;

@@ -1,0 +1,3 @@
+export const SNACKS = `
+chips, crisps, cookies, crackers, chocolate, nuts, popcorn
+`;
