@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Screen } from '@/components/common/Screen';
+import { TopBar } from '@/components/common/TopBar';
+import { AccountLines } from '@/components/settings/AccountLines';
+import { DefaultReminderLine, DisplayNameLine } from '@/components/settings/ProfileLines';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { space } from '@/theme/scale';
+
+export default function SettingsScreen(): ReactElement {
+  return (
+    <Screen>
+      <TopBar title="Settings" />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <SettingsGroup title="You">
+          <DisplayNameLine />
+        </SettingsGroup>
+        <SettingsGroup title="Reminders">
+          <DefaultReminderLine />
+        </SettingsGroup>
+        <SettingsGroup title="Account">
+          <AccountLines />
+        </SettingsGroup>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: space.gutter, paddingBottom: space.xxl } });
