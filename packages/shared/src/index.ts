@@ -20,3 +20,5 @@ export { AISLE_LABELS, aisleOf, isGroceryThing } from './groceries/aisle';
 export * from './groceries/split-amount';
 export * from './groceries/split-groceries';
 export * from './groceries/thing-key';
+export * from './rules/merge';
+export * from './schemas/live.schema';

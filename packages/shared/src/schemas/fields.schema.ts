@@ -28,11 +28,12 @@ function isZone(zone: string): boolean {
   return true;
 }
 
-export const idSchema = z.uuid();
+export const idSchema = z.uuid().toLowerCase();
 /** Always UTC with milliseconds, so that instants sort as text. */
 export const instantSchema = z.iso
   .datetime({ offset: true })
-  .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()));
+  .overwrite((text) => (Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString()))
+  .refine((text) => /^[1-9]\d{3}-/.test(text), 'Not a date between the years 1000 and 9999');
 export const daySchema = z.iso.date();
 export const zoneSchema = z.string().max(64).refine(isZone, 'Not a known time zone');
 export const repeatSchema = z
