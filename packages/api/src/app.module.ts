@@ -1,0 +1,53 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { APP_GUARD } from '@nestjs/core';
+import { normalizeIp, ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler';
+import { MINUTE_MS } from '@organizer/shared';
+import { Clock } from './common/clock';
+import { SessionGuard, type SignedRequest } from './common/session.guard';
+import { Connection } from './modules/database/connection';
+import { DatabaseModule } from './modules/database/database.module';
+import { HealthModule } from './modules/health/health.module';
+import { PushSender } from './modules/push/push-sender';
+import { SessionsModule } from './modules/sessions/sessions.module';
+import { CodeMailer } from './modules/sign-in/code-mailer';
+import { SignInModule } from './modules/sign-in/sign-in.module';
+import { SyncModule } from './modules/sync/sync.module';
+import { SETTINGS, type Settings } from './settings';
+
+/** All that the server takes from outside itself. Tests pass their own. */
+export interface Surroundings {
+  settings: Settings;
+  connection: Connection;
+  clock: Clock;
+  mailer: CodeMailer;
+  pushSender: PushSender;
+}
+
+/** Counted by session, so that a household behind one address is not. */
+function requester(request: object): string {
+  const { caller, ip = '' } = request as SignedRequest;
+  return caller?.sessionId ?? normalizeIp(ip);
+}
+
+@Module({
+  imports: [DatabaseModule, HealthModule, SessionsModule, SignInModule, SyncModule],
+  providers: [
+    { provide: APP_GUARD, useClass: SessionGuard },
+    { provide: APP_GUARD, useClass: ThrottlerGuard },
+  ],
+})
+export class AppModule {
+  static within({ settings, connection, clock, mailer, pushSender }: Surroundings): DynamicModule {
+    const providers = [
+      { provide: SETTINGS, useValue: settings },
+      { provide: Connection, useValue: connection },
+      { provide: Clock, useValue: clock },
+      { provide: CodeMailer, useValue: mailer },
+      { provide: PushSender, useValue: pushSender },
+    ];
+    const throttling = ThrottlerModule.forRoot([
+      { ttl: MINUTE_MS, limit: settings.REQUESTS_PER_MINUTE, getTracker: requester },
+    ]);
+    return { module: AppModule, global: true, imports: [throttling], providers, exports: providers };
+  }
+}

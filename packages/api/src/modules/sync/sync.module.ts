@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { RowsModule } from '../rows/rows.module';
+import { WritesModule } from '../writes/writes.module';
+import { PullService } from './pull.service';
+import { SyncController } from './sync.controller';
+import { SyncService } from './sync.service';
+
+@Module({
+  imports: [RowsModule, WritesModule],
+  controllers: [SyncController],
+  providers: [PullService, SyncService],
+})
+export class SyncModule {}
