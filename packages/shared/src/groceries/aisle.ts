@@ -1,5 +1,5 @@
 import type { Aisle } from '../schemas/aisle.schema';
-import { AISLE_SHIFTS, ERRAND_WORDS } from './lexicon/shifts';
+import { AISLE_SHIFTS, ERRAND_WORDS, PLACES_OF_PEOPLE } from './lexicon/shifts';
 import { isGrocery, termsOf, type Term } from './terms';
 import { wordsOf } from './words';
 
@@ -45,14 +45,19 @@ function headOf(nouns: Term[]): Term | undefined {
   return nouns.findLast(({ role }) => role !== 'form' && role !== 'maker') ?? nouns.find(isGrocery);
 }
 
+function isErrand(afterHead: Term[]): boolean {
+  const [next, ...rest] = afterHead.filter(({ role }) => role !== 'form');
+  if (!next) return false;
+  if (next.key === 'from') return rest.some(({ last }) => PLACES_OF_PEOPLE.has(last.key));
+  return ERRAND_WORDS.has(next.first.key);
+}
+
 export function namesGrocery(terms: Term[]): boolean {
   const nouns = namingNouns(terms);
   const head = headOf(nouns);
-  if (!head) return false;
-  const afterName = terms.slice(terms.indexOf(head) + 1).find(({ role }) => role !== 'form');
-  if (afterName && ERRAND_WORDS.has(afterName.first.key)) return false;
-  if (head.role === 'unknown') return nouns.some(({ role }) => role === 'maker');
-  return isGrocery(head);
+  if (!head || isErrand(terms.slice(terms.indexOf(head) + 1))) return false;
+  if (head.role !== 'unknown') return isGrocery(head);
+  return nouns.some((noun) => isGrocery(noun) && (noun.role === 'maker' || noun.role === 'form'));
 }
 
 /** Whether the text names food, drink or household goods, going by its head noun. */
@@ -62,16 +67,14 @@ export function isGroceryThing(text: string): boolean {
 
 /** Where a shop keeps the thing; 'other' when that is not known. */
 export function aisleOf(text: string): Aisle {
-  const words = wordsOf(text);
-  const nouns = namingNouns(termsOf(words));
+  const terms = termsOf(wordsOf(text));
   // What is on a grocery list is most likely a grocery, so any known noun beats an unknown head.
-  const head = headOf(nouns.filter(({ role }) => role !== 'unknown'));
+  const head = headOf(namingNouns(terms).filter(({ role }) => role !== 'unknown'));
   const aisle = head?.aisle ?? 'other';
-  if (head?.role === 'thing' && aisle === 'other') return aisle;
+  if (head && head.role !== 'form' && aisle === 'other') return aisle;
   // A word inside a known name ("hot dog buns") shifts nothing.
-  const loose = words.filter(({ start }) => !head || start < head.first.start || start > head.last.start);
-  const cues = loose.filter(({ start }) =>
-    nouns.every(({ first, last, wordCount }) => wordCount === 1 || start < first.start || start > last.start),
+  const cues = terms.flatMap((term) =>
+    isNoun(term) && (term === head || term.words.length > 1) ? [] : term.words,
   );
   const shift = AISLE_SHIFTS.find(
     ({ cueWords, from }) => from.includes(aisle) && cues.some(({ key }) => cueWords.includes(key)),

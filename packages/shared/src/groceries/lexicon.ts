@@ -2,12 +2,12 @@ import type { Aisle } from '../schemas/aisle.schema';
 import { AISLE_WORDS } from './lexicon/aisles';
 import { DETERMINERS, FORMS, JOINERS, MODIFIERS, TAIL_OPENERS, TAIL_VERBS } from './lexicon/grammar';
 import { OTHER_GOODS } from './lexicon/other-goods';
-import { PAIRINGS } from './lexicon/pairings';
+import { BRAND_PAIRINGS, KIND_PAIRINGS, type Pairing } from './lexicon/pairings';
 import { loneStemOf, stemOf } from './words';
 
 /**
  * A `head` ("sauce") completes the noun before it; a `maker` ("Heinz") leads the noun after it; a `form`
- * ("slices") is a head that says nothing of the aisle.
+ * ("slices") is a head that leaves the aisle to that noun.
  */
 export type Role =
   'thing' | 'head' | 'maker' | 'form' | 'modifier' | 'determiner' | 'joiner' | 'tail' | 'tail-verb';
@@ -19,7 +19,7 @@ export interface Sense {
   wordCount: number;
 }
 
-const LABELLED_ROLES: Record<string, Role> = { heads: 'head', makers: 'maker' };
+const LABELLED_ROLES: Record<string, Role> = { heads: 'head', forms: 'form', makers: 'maker' };
 
 /**
  * Spacing is left out, so that "corn starch" finds "cornstarch". Only the last word loses its plural, so that
@@ -34,8 +34,8 @@ function keyOfName(name: string): string {
   return cut < 0 ? loneStemOf(name) : phraseKey(name.slice(0, cut).replace(/ /g, ''), name.slice(cut + 1));
 }
 
-/** A line is `a, b`, or `heads: a, b`, or `makers: a, b`, or a pattern such as `* sauce: soy, fish`. */
-function forEachName(source: string, visit: (name: string, role?: Role) => void): void {
+/** A line is `a, b`, or a role such as `heads: a, b`, or a pattern such as `* sauce: soy, fish`. */
+export function forEachName(source: string, visit: (name: string, role?: Role) => void): void {
   for (const line of source.trim().split('\n')) {
     const cut = line.indexOf(': ');
     const label = cut < 0 ? '' : line.slice(0, cut);
@@ -73,19 +73,28 @@ function keysOf(source: string): Set<string> {
   return keys;
 }
 
-// Built on first use, to keep the app's start quick.
+// Every index is built on first use, to keep the app's start quick.
 let senses: Map<string, Sense> | undefined;
-let pairings: { leads: Set<string>; nouns: Set<string> }[] | undefined;
 
 export function senseOf(key: string): Sense | undefined {
   senses ??= buildSenses();
   return senses.get(key);
 }
 
-/** Whether one thing names a kind of another ("mango" of "yogurt"); with no nouns given, of anything. */
-export function qualifies(leadKey: string, nounKeys?: string[]): boolean {
-  pairings ??= PAIRINGS.map(([leads, nouns]) => ({ leads: keysOf(leads), nouns: keysOf(nouns) }));
-  return pairings.some(
-    ({ leads, nouns }) => leads.has(leadKey) && (nounKeys?.some((key) => nouns.has(key)) ?? true),
-  );
+/** With no nouns given, asks whether the lead pairs with anything. */
+type PairTest = (leadKey: string, nounKeys?: string[]) => boolean;
+
+function pairTestOf(pairings: Pairing[]): PairTest {
+  let pairs: { leads: Set<string>; nouns: Set<string> }[] | undefined;
+  return (leadKey, nounKeys) => {
+    pairs ??= pairings.map(([leads, nouns]) => ({ leads: keysOf(leads), nouns: keysOf(nouns) }));
+    return pairs.some(
+      ({ leads, nouns }) => leads.has(leadKey) && (nounKeys?.some((key) => nouns.has(key)) ?? true),
+    );
+  };
 }
+
+/** Whether one thing names a kind of another: "mango" of "yogurt". */
+export const qualifies: PairTest = pairTestOf(KIND_PAIRINGS);
+
+export const isBrandOf: PairTest = pairTestOf(BRAND_PAIRINGS);

@@ -46,8 +46,8 @@ export function quantityAt(words: Word[], start: number): Quantity | null {
       if (hasUnit && key !== 'half') break;
       found = { end, hasUnit };
     } else if (isUnitWord(key) && (isCounted || next === 'of' || key === 'dozen')) {
-      // In "two rolls" and "6 bars" the container is the thing itself.
-      if (!MEASURES.has(key) && !next && start === 0) break;
+      // In "two rolls" the container is the thing itself.
+      if (!MEASURES.has(key) && !next && start === 0 && !hasUnit) break;
       found = { end, hasUnit: true };
     } else if (key === 'x' || key === '×') {
       if (!found && !isNumber(next)) break;

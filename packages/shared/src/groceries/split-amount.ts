@@ -30,7 +30,7 @@ export function splitAmount(text: string): NameAndAmount {
   }
   if (last.role === 'amount') {
     // A bare number counts only after a grocery: "eggs 12", but not "diapers size 4" or "gate 12".
-    const hasUnit = quantityAt(words, words.length - last.wordCount)?.hasUnit;
+    const hasUnit = quantityAt(words, words.length - last.words.length)?.hasUnit;
     if (hasUnit || (isGrocery(beforeLast) && /^\d/.test(last.first.key))) {
       const amount = text.slice(last.first.start, last.last.end);
       return { name: trimMarks(text.slice(0, last.first.start), 'end'), amount };

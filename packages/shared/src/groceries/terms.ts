@@ -11,7 +11,7 @@ export interface Term {
   key: string;
   first: Word;
   last: Word;
-  wordCount: number;
+  words: Word[];
 }
 
 const LONGEST_NAME = 6;
@@ -46,19 +46,29 @@ function readingsAt(words: Word[], start: number, first: Word): [Term, number][]
     if (sense) {
       const usual = sense.role === 'thing' ? COST.name : COST.modifier;
       const cost = wordCount > sense.wordCount ? COST.respaced : usual;
-      readings.push([{ role: sense.role, aisle: sense.aisle, key, first, last, wordCount }, cost]);
+      readings.push([
+        {
+          role: sense.role,
+          aisle: sense.aisle,
+          key,
+          first,
+          last,
+          words: words.slice(start, start + wordCount),
+        },
+        cost,
+      ]);
     }
     leadingKeys += last.key;
   }
-  if (readings[0]?.[0].wordCount !== 1) {
+  if (readings[0]?.[0].words.length !== 1) {
     const { role, aisle } = guessSense(first);
-    readings.unshift([{ role, aisle, key: first.key, first, last: first, wordCount: 1 }, COST.unknown]);
+    readings.unshift([{ role, aisle, key: first.key, first, last: first, words: [first] }, COST.unknown]);
   }
   const end = quantityAt(words, start)?.end ?? start;
   const last = words[end - 1];
   if (end > start && last) {
     readings.push([
-      { role: 'amount', aisle: 'other', key: '', first, last, wordCount: end - start },
+      { role: 'amount', aisle: 'other', key: '', first, last, words: words.slice(start, end) },
       COST.amount,
     ]);
   }
@@ -88,7 +98,7 @@ export function termsOf(words: Word[]): Term[] {
   for (let start = words.length - 1; start >= 0; start -= 1) {
     const first = words[start];
     for (const [term, ownCost] of first ? readingsAt(words, start, first) : []) {
-      const cost = ownCost + (best[start + term.wordCount]?.cost ?? 0);
+      const cost = ownCost + (best[start + term.words.length]?.cost ?? 0);
       if (cost <= (best[start]?.cost ?? Infinity)) best[start] = { term, cost };
     }
   }
@@ -96,7 +106,7 @@ export function termsOf(words: Word[]): Term[] {
   for (let start = 0, step = best[0]; step; step = best[start]) {
     if (step.term.role === 'tail-verb') openTailBefore(terms);
     terms.push(step.term);
-    start += step.term.wordCount;
+    start += step.term.words.length;
   }
   return terms;
 }

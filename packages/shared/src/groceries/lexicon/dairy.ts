@@ -1,4 +1,19 @@
 export const DAIRY = `
-milk, eggs, butter, cheese, cheddar, parmesan, yogurt, cream, sour cream, cream cheese, half and half, paneer, ghee
-* milk: oat, almond, chocolate, soy
+dairy, milk, buttermilk, cream, creamer, half and half, half half, butter, margarine, marge, ghee, eggs, yogurt, skyr, kefir, quark, curd, dahi, lassi, chaas, raita, labneh, labne, ayran, laban, doogh, amasi, smetana, crema, creme fraiche, fromage frais, fromage blanc, kaymak, malai, khoya, khoa, mawa, shrikhand, eggnog, custard, pudding, mousse, trifle, flan, panna cotta, creme brulee, creme caramel, kheer, junket, syllabub, blancmange, posset, semi skimmed, skim, skimmed, milkshake, egg whites, egg yolks, egg beaters, just egg, liquid eggs, lard, suet, dripping, tallow, schmaltz, duck fat, goose fat
+* milk: whole, skim, skimmed, semi skimmed, full cream, oat, almond, soy, soya, cashew, rice, hemp, pea, macadamia, hazelnut, flax, nut, goat, goats, cows, sheeps, buffalo, chocolate, strawberry, banana, vanilla, toned, a2, barista, plant, lactaid, blue top, green top, red top
+* cream: sour, soured, heavy, whipping, whipped, double, single, clotted, thickened, pouring, squirty, table, cooking, light, chantilly, fresh, oat
+* butter: garlic, herb, spreadable, cultured, clarified, brandy, plant, stick
+* eggs: quail, duck, goose, hen, hens, century, hard boiled
+* yogurt: greek, coconut, soy, oat, goat, drinking, drinkable, pot set, icelandic, fruit
+* pudding: rice, tapioca, chia, bread, bread and butter
+* creamer: coffee, oat, oat milk, almond milk
+* dough: cookie, pizza, crescent, biscuit
+yogurt drink, yogurt tubes, crescent rolls, buttery spread, olive spread, sunflower spread, dairy spread, cheese spread, cheese curds, cheese strings, cheese triangles, cheese sticks, cheese dip
+cheese, cheddar, mozzarella, parmesan, parm, parmigiano, parmigiano reggiano, grana padano, pecorino, pecorino romano, romano, asiago, provolone, fontina, gorgonzola, taleggio, mascarpone, ricotta, ricotta salata, burrata, bocconcini, stracciatella, stracchino, scamorza, caciocavallo, dolcelatte, fior di latte, robiola, montasio, piave, bel paese
+brie, camembert, roquefort, comte, gruyere, emmental, emmentaler, emmenthal, raclette, reblochon, chevre, epoisses, morbier, mimolette, munster, muenster, neufchatel, port salut, saint agur, beaufort, cantal, tomme, vacherin, brillat savarin, chaource, appenzeller, swiss, fondue, gouda, edam, maasdam, leerdammer, jarlsberg, havarti, tilsit, limburger, cambozola, butterkase, brunost, gjetost
+stilton, wensleydale, red leicester, double gloucester, cheshire, lancashire, caerphilly, shropshire blue, yarg, cashel blue, dubliner, monterey jack, pepper jack, colby, colby jack, cheddar jack, manchego, mahon, cabrales, idiazabal, feta, halloumi, haloumi, kasseri, kefalotyri, mizithra, graviera, akkawi, kashkaval, nabulsi, sulguni, bryndza, twarog, tvorog, paneer, chhena, cotija, queso, queso fresco, queso blanco, oaxaca, panela, asadero, requeijao, danish blue, mexican blend
+* cheese: cream, cottage, string, goat, goats, blue, bleu, swiss, american, cheddar, mozzarella, parmesan, feta, ricotta, brie, gouda, provolone, mascarpone, romano, asiago, gruyere, jack, monterey jack, pepper jack, colby, colby jack, muenster, havarti, manchego, cotija, halloumi, paneer, gorgonzola, stilton, edam, camembert, oaxaca, pimento, nacho, tasty, farmers, curd, sheep, cashew, pizza, taco, mexican blend, soft
+buffalo mozzarella, vintage cheddar
+babybel, boursin, philadelphia, philly, laughing cow, dairylea, velveeta, kraft singles, cheez whiz, cathedral city, lurpak, flora, country crock, utterly butterly, i cant believe its not butter, earth balance, nuttelex, western star, yakult, actimel, activia, gogurt, danimals, petits filous, frubes, muller corner, muller light, oikos, chobani, yoplait, fage, siggis, noosa, oatly, lactaid, fairlife, coffee mate, reddi wip, elmlea, cravendale, stork, snack pack
+makers: kerrygold, land o lakes, tillamook, sargento, cabot, amul, mother dairy, nandini, danone, dannon, muller, alpro, silk, califia, horizon, stonyfield, yeo valley, anchor, arla, president, bega, devondale, pauls, avonmore, daisy, egglands best, vital farms, violife, daiya, almond breeze, international delight, philadelphia light
 `;

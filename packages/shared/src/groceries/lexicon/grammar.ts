@@ -19,6 +19,9 @@ for, from, if, with, without, in, at, on, to, of, or, but, not, no, that, which,
 so, by, before, after, like, we, i, he, she, they, you, out, off, into, onto, as, preferably, ideally
 `;
 
+/** Tails whose object is itself goods: "tuna in oil", unlike "chips for the party". */
+export const TAILS_OF_GOODS = setOf('with without in of or not no like');
+
 export const TAIL_VERBS =
   'likes, liked, loves, wants, wanted, needs, uses, eats, prefers, asked, recommended';
 
@@ -26,8 +29,8 @@ export const TAIL_VERBS =
 export const STAND_INS = setOf('one ones kind type sort brand size flavor version please too');
 
 export const FORMS = `
-slices, pieces, chunks, cubes, strips, sticks, halves, wedges, rings, rounds, bites, balls, pouch, cups, pots
-bags, packets, pack, sachets, tubs, cans, tins, bottles, jars, cartons, box, bars, refills, sheets, pods, minis
+slices, pieces, chunks, cubes, strips, sticks, halves, wedges, rings, rounds, balls, pouch, cups, pots
+bags, packets, pack, sachets, tubs, cans, tins, bottles, jars, cartons, box, refills, sheets, pods, minis
 singles, shreds, crumbles, florets, hearts, spears, stalks, tips, root, kernels, base, shells, blend, medley
 concentrate, substitute, alternative, multipack, variety pack, selection, assortment, platter, thins, squares
 `;
@@ -68,7 +71,7 @@ factor *: 15, 30, 50
 * volt: 9, nine
 * watt: 40, 60, 100
 * inch: 6, 8, 9, 10, 12
-aged, iced, aa, aaa, 9v, led, spf, super, ultra, tiny, round, square, wide, young, live, active, unripe, hass
+aged, aa, aaa, 9v, led, spf, super, ultra, tiny, round, square, wide, young, live, active, unripe, hass
 `;
 
 /** Written forms of one word. */

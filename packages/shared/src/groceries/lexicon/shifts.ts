@@ -26,6 +26,8 @@ export const AISLE_SHIFTS: AisleShift[] = [
   },
   { cueWords: ['ground', 'powdered', 'granulated'], from: ['produce'], to: 'spices' },
   { cueWords: ['dried', 'dehydrated', 'instant', 'powdered'], from: [...FRESH, 'dairy'], to: 'pantry' },
+  { cueWords: ['mix'], from: ['bakery', 'dairy'], to: 'baking' },
+  { cueWords: 'fish salmon tuna cod shrimp prawn crab'.split(' '), from: ['meat'], to: 'seafood' },
   { cueWords: ['fresh'], from: ['spices', 'frozen'], to: 'produce' },
   { cueWords: ['deli', 'sliced', 'shaved', 'cooked'], from: ['meat'], to: 'deli' },
 ];
@@ -34,4 +36,9 @@ export const AISLE_SHIFTS: AisleShift[] = [
 export const ERRAND_WORDS = new Set(
   `out off up down back away ready done made fixed changed checked cleaned repaired serviced started going
   sorted replaced installed tested into onto`.split(/\s+/),
+);
+
+/** What is fetched from these is a person, even one called Olive or Rosemary. */
+export const PLACES_OF_PEOPLE = new Set(
+  'school preschool daycare nursery kindergarten practice training camp airport class lesson'.split(' '),
 );
