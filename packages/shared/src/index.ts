@@ -13,6 +13,7 @@ export * from './text/fold';
 export * from './time/wall-clock';
 export * from './rules/derived-ids';
 export * from './rules/reminder';
+export * from './rules/repeat';
 export * from './rules/schedule';
 export * from './parser/parse-transcript';
 export { searchZones, zoneCity, type ZoneMatch } from './time/zones';

@@ -9,3 +9,7 @@ export function goBack(): void {
 export function openCapture(mode: 'speak' | 'type'): void {
   router.navigate(mode === 'type' ? '/capture?mode=type' : '/capture');
 }
+
+export function openItem(id: string): void {
+  router.navigate(`/item/${id}`);
+}
