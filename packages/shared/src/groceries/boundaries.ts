@@ -1,8 +1,8 @@
 import { isNoun } from './aisle';
 import { isBrandOf, qualifies } from './lexicon';
-import { TAILS_OF_GOODS } from './lexicon/grammar';
+import { LINKING_MODIFIERS, TAILS_OF_GOODS } from './lexicon/grammar';
 import { isGrocery, type Term } from './terms';
-import { isPlural, loneStemOf } from './words';
+import { isPlural } from './words';
 
 /** How the words between two commas or "and"s are read. */
 interface Reading {
@@ -14,10 +14,7 @@ interface Reading {
 
 const RUN: Reading = { isRun: true, trustsCommas: false };
 
-const nameKeys = ({ key, last }: Term): string[] => [key, loneStemOf(last.key)];
-
-const isKindOf = (lead: Term, noun?: Term): boolean =>
-  noun !== undefined && qualifies(lead.key, nameKeys(noun));
+const isKindOf = (lead: Term, noun?: Term): boolean => noun !== undefined && qualifies(lead.key, noun.key);
 
 /** "x4" counts the thing before it. */
 const isMultiplier = ({ role, first }: Term): boolean => role === 'amount' && /^[x×]/.test(first.key);
@@ -42,7 +39,7 @@ function takesHead(noun: Term, head: Term, { isRun, trustsCommas }: Reading): bo
 function completes(noun: Term, next: Term, afterNext: Term | undefined, reading: Reading): boolean {
   const { isRun, trustsCommas } = reading;
   if (noun.role === 'maker' || (next.role === 'form' && !isGrocery(next))) return true;
-  if (isBrandOf(noun.key, nameKeys(next))) return true;
+  if (isBrandOf(noun.key, next.key)) return true;
   // English keeps a leading noun singular.
   if (isPlural(noun.last)) return trustsCommas && !isGrocery(noun);
   if (next.role === 'form') return true;
@@ -61,6 +58,8 @@ function startsThing(previous: Term, term: Term, next: Term | undefined, reading
   if (!isNoun(previous)) return previous.role === 'amount' && term.role === 'amount';
   if (isNoun(term)) return !completes(previous, term, next, reading);
   if (term.role !== 'modifier') return previous.role !== 'unknown' || term.key !== 'the';
+  if (LINKING_MODIFIERS.has(term.first.key) && term.words.length === 1 && !isPlural(previous.last))
+    return false;
   const mayLead = previous.role === 'unknown' ? !reading.isRun : reading.trustsCommas;
   return previous.role !== 'maker' && (!mayLead || isPlural(previous.last));
 }
@@ -69,6 +68,9 @@ function startsThing(previous: Term, term: Term, next: Term | undefined, reading
 function endsTail(opener: Term, previous: Term, term: Term, next: Term | undefined): boolean {
   if (previous.role === 'tail-verb') return term.role !== 'unknown';
   if (isNoun(term) && !isGrocery(term)) return false;
+  // "to bake a cake", "for making pancakes"
+  const followsVerb = opener.key === 'to' || (previous.role === 'unknown' && previous.key.endsWith('ing'));
+  if (followsVerb && !isGrocery(previous)) return false;
   if (previous.role === 'modifier' || previous.role === 'amount') {
     return isNoun(term) && !TAILS_OF_GOODS.has(opener.first.key);
   }

@@ -81,16 +81,34 @@ export function senseOf(key: string): Sense | undefined {
   return senses.get(key);
 }
 
-/** With no nouns given, asks whether the lead pairs with anything. */
-type PairTest = (leadKey: string, nounKeys?: string[]) => boolean;
+/** Below this, too many real words differ only in a vowel. */
+const SHORTEST_MISSPELLING = 7;
+const outlineOf = (key: string): string => key.replace(/[aeiouy]+/g, '*').replace(/(.)\1/g, '$1');
+let sensesByOutline: Map<string, Sense> | undefined;
+
+/** Finds a long word through a wrong vowel or a doubled letter: "canteloupe", "brocolli". */
+export function senseOfMisspelling(key: string): Sense | undefined {
+  if (key.length < SHORTEST_MISSPELLING) return undefined;
+  senses ??= buildSenses();
+  sensesByOutline ??= new Map(
+    [...senses]
+      .filter(
+        ([name, { role, wordCount }]) =>
+          role === 'thing' && wordCount === 1 && name.length >= SHORTEST_MISSPELLING,
+      )
+      .map(([name, sense]) => [outlineOf(name), sense]),
+  );
+  return sensesByOutline.get(outlineOf(key));
+}
+
+/** With no noun given, asks whether the lead pairs with anything. */
+type PairTest = (leadKey: string, nounKey?: string) => boolean;
 
 function pairTestOf(pairings: Pairing[]): PairTest {
   let pairs: { leads: Set<string>; nouns: Set<string> }[] | undefined;
-  return (leadKey, nounKeys) => {
+  return (leadKey, nounKey) => {
     pairs ??= pairings.map(([leads, nouns]) => ({ leads: keysOf(leads), nouns: keysOf(nouns) }));
-    return pairs.some(
-      ({ leads, nouns }) => leads.has(leadKey) && (nounKeys?.some((key) => nouns.has(key)) ?? true),
-    );
+    return pairs.some(({ leads, nouns }) => leads.has(leadKey) && (!nounKey || nouns.has(nounKey)));
   };
 }
 

@@ -1,5 +1,5 @@
 import type { Aisle } from '../schemas/aisle.schema';
-import { phraseKey, senseOf, type Role } from './lexicon';
+import { phraseKey, senseOf, senseOfMisspelling, type Role } from './lexicon';
 import { TELLING_ENDINGS } from './lexicon/grammar';
 import { quantityAt } from './quantity';
 import { isPossessive, loneStemOf, stemOf, type Word } from './words';
@@ -31,7 +31,7 @@ function guessSense(word: Word): Pick<Term, 'role' | 'aisle'> {
   const ending = TELLING_ENDINGS.find(([letters]) => stem.endsWith(letters));
   if (ending) return { role: 'thing', aisle: ending[1] };
   const lastPart = word.text.slice(word.text.lastIndexOf('-') + 1).toLowerCase();
-  const sense = word.text.includes('-') ? senseOf(loneStemOf(lastPart)) : undefined;
+  const sense = word.text.includes('-') ? senseOf(loneStemOf(lastPart)) : senseOfMisspelling(stem);
   return sense?.role === 'thing' ? sense : { role: 'unknown', aisle: 'other' };
 }
 

@@ -16,5 +16,8 @@ vanilla, vanilla beans, vanilla bean paste, cocoa, cacao, cacao nibs, cocoa nibs
 * cases: cupcake, muffin, cake
 * liners: cupcake, muffin
 coconut flakes, chocolate chunks, baking cups, piping bags, chia, chia seeds, flax, flaxseed, flax seeds, linseed, hemp seeds, hemp hearts, psyllium husk
-makers: betty crocker, duncan hines, pillsbury, king arthur, bobs red mill, dr oetker, aashirvaad, jiffy, carnation, toll house
+makers: betty crocker, duncan hines, pillsbury, king arthur, bobs red mill, dr oetker, aashirvaad, toll house
+* chocolate chips: semi sweet, dark, milk, white
+brown rice flour, white rice flour, whole milk powder, skim milk powder
+food color, food colour, dough, bread dough, pastry dough, beet sugar, whole meal flour, soybean flour, pea flour, wheat gluten, peppermint oil, dragees, orange peel, lemon peel, icing mixture, cake pan spray, baking spray, sugar cubes, sugar paste, gum paste, vanilla pods, sugar substitute, egg replacer, bread improver, black treacle, cream of rice
 `;

@@ -48,11 +48,11 @@ sweet, sour, hot, cold, iced, mild, spicy, sharp, strong, bitter, savory, savour
 low fat, full fat, nonfat, fat free, reduced fat, low sodium, low salt, low carb, low sugar, low calorie, diet
 gluten free, dairy free, sugar free, lactose free, nut free, caffeine free, alcohol free, fragrance free, zero
 no sugar, no salt, no added sugar, no pulp, non dairy, non alcoholic, non stick, high protein, high fiber, keto
-vegan, vegetarian, plant based, kosher, halal, paleo, probiotic, prebiotic, skim, semi, uht, long life
+vegan, vegetarian, plant based, kosher, halal, paleo, prebiotic, semi, uht, long life
 whole wheat, whole grain, wholemeal, multigrain, stone ground, steel cut, old fashioned, all purpose, quick
 extra virgin, virgin, cold pressed, bone in, skin on, center cut, thick cut, thin cut, dry roasted, thinly, freshly
 italian, french, greek, spanish, mexican, indian, chinese, japanese, korean, thai, vietnamese, english, irish
-scottish, welsh, british, american, canadian, german, polish, dutch, turkish, persian, lebanese, moroccan, asian
+scottish, welsh, british, american, canadian, german, dutch, turkish, persian, lebanese, moroccan, asian
 jamaican, caribbean, african, mediterranean, hawaiian, atlantic, pacific, alaskan, belgian, russian, cuban, desi
 antibacterial, disposable, reusable, biodegradable, compostable, sensitive, gentle, whitening, waterproof, daily
 heavy duty, extra strength, maximum strength, overnight, nighttime, daytime, chewable, soluble, liquid, foaming
@@ -71,8 +71,13 @@ factor *: 15, 30, 50
 * volt: 9, nine
 * watt: 40, 60, 100
 * inch: 6, 8, 9, 10, 12
-aged, aa, aaa, 9v, led, spf, super, ultra, tiny, round, square, wide, young, live, active, unripe, hass
+honey roasted, honey baked, hickory smoked, oak smoked, applewood smoked, oven roasted
+aged, free, style, flavor, aa, aaa, 9v, led, spf, super, ultra, tiny, round, square, wide, young, live, active, unripe, hass
 `;
+
+/** Each ties the noun before it to the noun after it: "chocolate covered almonds". */
+export const LINKING_MODIFIERS = setOf(`
+flavored flavor scented covered coated infused filled crusted dipped glazed wrapped based style free`);
 
 /** Written forms of one word. */
 export const SPELLINGS = mapOf(`
@@ -90,7 +95,7 @@ teeth=tooth children=child octopuses=octopu cacti=cactu`);
 export const DISTINCT_PLURALS = setOf(`
 peppers greens sweets bitters glasses shorts shapes halls mints minis singles thins rounds squares halves
 lights smalls depends always pampers twirls roses heroes celebrations nerds dots wipes spirits likes loves
-wants needs uses eats prefers its his this plus kids news goods ones`);
+wants needs uses eats prefers its his this plus kids news goods ones franks dates bloomers crumbles bugles mixers scrubs puffs`);
 
 /** Stems that give away an unknown word's aisle. */
 export const TELLING_ENDINGS: [string, Aisle][] = [

@@ -18,11 +18,12 @@ bleach, disinfectant, ammonia, borax, lye, caustic soda, phenyl, sugar soap, whi
 sponges, scourers, scrubbers, scouring pads, scrub pads, steel wool, brillo, brillo pads, magic erasers, scrub daddy, dishcloths, dish cloths, cleaning cloths, microfiber cloths, j cloths, chux, dish towels, tea towels, dusters, feather duster, mop, mop heads, mop pads, broom, dustpan, dustpan and brush, squeegee, plunger, marigolds, swiffer, swiffer pads
 * brush: dish, scrub, scrubbing, toilet, washing up, bottle
 * gloves: rubber, dish, cleaning, washing up, latex, nitrile, disposable, vinyl
-air freshener, candles, tea lights, wax melts, incense, incense sticks, agarbatti, camphor, reed diffuser, potpourri, matches, lighter, lighter fluid, firelighters, fire starters, charcoal, briquettes, kindling, firewood, propane, butane, citronella, mosquito coils, insecticide, fly paper, ant bait, roach bait, rat poison, batteries, light bulbs, bulbs, light globes, fuses, rubber bands, elastic bands, super glue, sellotape, softener salt, plant food, flowers, bouquet, tulips, daffodils
+air freshener, candles, tea lights, wax melts, incense, incense sticks, agarbatti, camphor, reed diffuser, potpourri, matches, lighter, lighter fluid, firelighters, fire starters, charcoal, briquettes, kindling, firewood, propane, butane, citronella, mosquito coils, insecticide, fly paper, ant bait, roach bait, rat poison, batteries, light bulbs, bulbs, light globes, fuses, rubber bands, elastic bands, super glue, sellotape, softener salt, plant food
 * traps: mouse, rat, ant, fly, roach, moth, fruit fly
 * filter: water, brita, furnace, air, vacuum, fridge
 * batteries: double a, triple a, c, d, button, coin, lithium, rechargeable, watch, hearing aid, alkaline
 * tape: scotch, duct, masking, packing, sticky, parcel
 tide, persil, ariel, omo, daz, surf excel, lenor, downy, woolite, oxiclean, vanish, napisan, dawn, cascade, palmolive, vim, clorox, lysol, dettol, domestos, harpic, lizol, cif, windex, pine sol, fabuloso, mr clean, mr muscle, mr sheen, ajax, comet, bar keepers friend, zoflora, cillit bang, febreze, glade, air wick, drano, pledge, charmin, bounty, andrex, cottonelle, calgon, jet dry, pine o cleen, spray and wipe
-makers: duracell, energizer, hefty, reynolds, seventh generation, mrs meyers, ecover, arm and hammer, scotch brite, quilted northern, sorbent, quilton, dixie, brawny
+makers: duracell, energizer, reynolds, seventh generation, mrs meyers, ecover, arm and hammer, scotch brite, quilted northern, sorbent, quilton, brawny
+hefty bags, dixie cups
 `;

@@ -1,3 +1,11 @@
+import { BEER_BRANDS, WINES } from './alcohol';
+import { CEREAL_BRANDS } from './breakfast';
+import { CHEESES } from './dairy';
+import { TEAS } from './drinks';
+import { SAUSAGES } from './meat';
+import { PASTA_SHAPES } from './pantry';
+import { FISH } from './seafood';
+
 export type Pairing = [leads: string, nouns: string];
 
 const FRUITS = `
@@ -14,7 +22,8 @@ const SWEET_THINGS = `
 yogurt, greek yogurt, ice cream, gelato, sorbet, popsicles, cake, cupcakes, cheesecake, muffins, scones, donuts, pie
 tart, crumble, cobbler, danish, croissants, turnovers, strudel, cookies, biscuits, wafers, brownies, pudding, mousse
 custard, jello, frosting, icing, syrup, milkshake, smoothie, shake, creamer, kefir, lassi, granola, oatmeal, waffles
-pancakes, pop tarts, protein powder, fudge, candy, gummies, liqueur, latte, pastry, gum, flavoring, loaf, macarons`;
+pancakes, pop tarts, protein powder, fudge, candy, gummies, liqueur, latte, pastry, gum, flavoring, loaf, macarons
+truffles, souffle, eclairs, macaroons, shortbread, biscotti, taffy, lollipops, sundae, fondue, meringues`;
 
 const FRUIT_THINGS = `
 juice, jam, jelly, preserves, marmalade, compote, curd, chutney, nectar, cordial, squash, soda, seltzer, lemonade
@@ -28,7 +37,8 @@ const MEAT_THINGS = `
 sausages, burgers, mince, meatballs, hot dogs, franks, kebabs, kofta, schnitzel, satay, meat, jerky, pate, broth
 stock, bouillon, gravy, soup, stew, curry, pie, casserole, dumplings, gyoza, potstickers, wontons, spring rolls
 samosas, nuggets, burritos, tacos, enchiladas, fajitas, empanadas, tamales, lasagna, lasagne, biryani, korma, ramen
-stir fry, fried rice, chow mein, shawarma, katsu, tempura, salami, bologna, pastrami, chorizo, sandwich, steak`;
+stir fry, fried rice, chow mein, shawarma, katsu, tempura, salami, bologna, pastrami, chorizo, sandwich, steak
+chowder, goulash, vindaloo, jalfrezi, tikka masala, pad thai, gumbo, paella, pasty, sliders, roast`;
 
 const FILLINGS = `
 cheese, pepperoni, margherita, tomato, spinach, mushroom, ricotta, garlic, onion, potato, sweet potato, pumpkin
@@ -47,6 +57,14 @@ export const KIND_PAIRINGS: Pairing[] = [
   [FRUITS + SWEET_FLAVORS, SWEET_THINGS],
   [FRUITS, FRUIT_THINGS],
   [MEATS, MEAT_THINGS],
+  ['spring mix, mesclun, frisee', 'lettuce, salad'],
+  [CHEESES, 'cheese'],
+  [PASTA_SHAPES, 'pasta'],
+  [FISH, 'fish, steak'],
+  [SAUSAGES, 'sausage'],
+  [WINES, 'wine'],
+  [TEAS, 'tea, tea bags'],
+  ['ranch, vinaigrette, balsamic, thousand island, blue cheese, honey mustard', 'salad dressing'],
   [FILLINGS, FILLED_THINGS],
   [
     SCENTS,
@@ -101,6 +119,7 @@ export const BRAND_PAIRINGS: Pairing[] = [
     'smirnoff, absolut, titos, grey goose, bacardi, jameson, jack daniels, tanqueray',
     'vodka, rum, whisky, gin',
   ],
-  ['corona, heineken, modelo, guinness, budweiser', 'beer, lager, stout'],
+  [BEER_BRANDS, 'beer, lager, stout'],
+  [CEREAL_BRANDS, 'cereal'],
   ['vicks', 'vaporub, vapor rub'],
 ];

@@ -14,5 +14,6 @@ razors, razor blades, razor cartridges, shaving foam, shaving soap, wax strips, 
 makeup, make up, mascara, lipstick, lip gloss, lip liner, eyeliner, eye liner, eyeshadow, eye shadow, foundation, concealer, blush, blusher, bronzer, face powder, setting powder, setting spray, eyebrow pencil, brow gel, kajal, false eyelashes, makeup sponges, makeup remover
 tampons, pads, sanitary pads, sanitary towels, sanitary napkins, maxi pads, period pads, menstrual pads, panty liners, menstrual cup, incontinence pads, feminine products, tampax, kotex, depends, condoms, lube, lubricant
 colgate, crest, sensodyne, aquafresh, listerine, dove, nivea, cerave, cetaphil, aveeno, neutrogena, olay, eucerin, pantene, head and shoulders, herbal essences, tresemme, old spice, rexona, lynx, irish spring, purell, nair, veet, radox, lifebuoy
-makers: gillette, schick, oral b, loreal, garnier, maybelline, burts bees, dr bronners, suave, coppertone, banana boat, himalaya, dabur, patanjali, softsoap, carex
+makers: gillette, schick, oral b, loreal, garnier, maybelline, burts bees, dr bronners, coppertone, banana boat, himalaya, dabur, patanjali, softsoap, carex
+talcum, emollient, depilatory, kohl, nail enamel, tooth powder, face pack, body powder, foot powder, lip oil, beard wash, sun spray
 `;

@@ -27,7 +27,11 @@ export const AISLE_SHIFTS: AisleShift[] = [
   { cueWords: ['ground', 'powdered', 'granulated'], from: ['produce'], to: 'spices' },
   { cueWords: ['dried', 'dehydrated', 'instant', 'powdered'], from: [...FRESH, 'dairy'], to: 'pantry' },
   { cueWords: ['mix'], from: ['bakery', 'dairy'], to: 'baking' },
-  { cueWords: 'fish salmon tuna cod shrimp prawn crab'.split(' '), from: ['meat'], to: 'seafood' },
+  {
+    cueWords: 'fish salmon tuna cod shark marlin shrimp prawn crab'.split(' '),
+    from: ['meat'],
+    to: 'seafood',
+  },
   { cueWords: ['fresh'], from: ['spices', 'frozen'], to: 'produce' },
   { cueWords: ['deli', 'sliced', 'shaved', 'cooked'], from: ['meat'], to: 'deli' },
 ];
