@@ -1,11 +1,9 @@
 import { derivedEntryId, foldText, type Entry } from '@organizer/shared';
 import { creation, edit } from './changes';
 import type { ListTarget } from './list-target';
-import { entriesOf, isLive, keyOf, partsOf } from './lists/things';
+import { POSITION_STEP } from './lists/order';
+import { entriesOf, isLive, keyOf, partsOf, rowsByThing } from './lists/things';
 import type { Change, Tables } from './sync/tables';
-
-/** Leaves room to move an entry between two others by changing only that entry. */
-export const POSITION_STEP = 1024;
 
 export interface PlannedEntry {
   id: string;
@@ -32,17 +30,6 @@ function distinctThings(texts: string[]): Map<string, string> {
     if (earlier === undefined || hasNewAmount(text, earlier)) things.set(keyOf(text), text);
   }
   return things;
-}
-
-/** The row that stands for each thing: an open one before a ticked one, else the one last deleted. */
-export function rowsByThing(rows: Entry[]): Map<string, Entry> {
-  const rank = (row: Entry): string => (isLive(row) ? `live ${Number(!row.checked)}` : row.updatedAt);
-  const best = new Map<string, Entry>();
-  for (const row of rows) {
-    const rival = best.get(keyOf(row.text));
-    if (!rival || rank(row) > rank(rival)) best.set(keyOf(row.text), row);
-  }
-  return best;
 }
 
 /** The thing's own id, unless that row was reworded into another thing; everyone then takes the same next id. */

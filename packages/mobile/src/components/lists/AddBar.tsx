@@ -1,0 +1,62 @@
+import type { List } from '@organizer/shared';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Mic } from '@/components/common/Mic';
+import { ErrorLine } from '@/components/ui/ErrorLine';
+import { Input } from '@/components/ui/Input';
+import { useEntryDraft } from '@/hooks/lists/useEntryDraft';
+import { submitOnEnter } from '@/lib/enter-key';
+import { size, space } from '@/theme/scale';
+import { Suggestions } from './Suggestions';
+
+/** The field and the mic at the foot of a list. */
+export function AddBar({ list }: { list: List }): ReactElement {
+  const { text, error, setText, add } = useEntryDraft(list);
+  const input = useRef<TextInput>(null);
+  // Suggestions go with the keyboard, not on blur: a tap on one of them blurs the field in a browser.
+  const [isTyping, setTyping] = useState(false);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setTyping(false));
+    return () => subscription.remove();
+  }, []);
+  const addAndCarryOn = (texts?: string[]): void => {
+    add(texts);
+    input.current?.focus();
+  };
+  const label = `Add to ${list.name}`;
+  return (
+    <>
+      {isTyping && <Suggestions listId={list.id} typed={text} onPick={(picked) => addAndCarryOn([picked])} />}
+      <ErrorLine message={error} />
+      <View style={styles.bar}>
+        <Input
+          ref={input}
+          label={label}
+          placeholder={label}
+          value={text}
+          onChangeText={setText}
+          onFocus={() => setTyping(true)}
+          // A box of one line would turn the line ends of a pasted list into spaces.
+          multiline
+          textAlignVertical="center"
+          enterKeyHint="next"
+          {...submitOnEnter(() => add(), text)}
+          style={styles.input}
+        />
+        <Mic label="Add" icon="arrow-up" size="field" onPress={() => addAndCarryOn()} />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: space.md },
+  input: {
+    flex: 1,
+    maxHeight: 3 * size.row,
+    paddingHorizontal: space.gutter,
+    paddingTop: space.lg,
+    paddingBottom: space.lg,
+    borderRadius: size.row / 2,
+  },
+});

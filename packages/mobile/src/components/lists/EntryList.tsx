@@ -1,0 +1,74 @@
+import type { List } from '@organizer/shared';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Blank } from '@/components/common/Blank';
+import { GroupHeading } from '@/components/common/GroupHeading';
+import { linesOf, type Line } from '@/hooks/lists/lines';
+import type { ArrangedList } from '@/hooks/lists/useArrangement';
+import { useReveal } from '@/hooks/lists/useReveal';
+import { size, space } from '@/theme/scale';
+import { BasketHeading, Finish } from './Basket';
+import { EntryRow } from './EntryRow';
+import { KINDS } from './kinds';
+
+// Rows only ever join at the end, so there is no scroll position to correct.
+const NO_CORRECTION = { disabled: true };
+
+const keyOf = ({ key }: Line): string => key;
+const typeOf = ({ type }: Line): string => type;
+
+interface EntryListProps extends Pick<ArrangedList, 'arrangement' | 'toggleBasket'> {
+  list: List;
+  isEditing: boolean;
+  onOptions: (entryId: string) => void;
+}
+
+export const EntryList = memo(function EntryList(props: EntryListProps): ReactElement {
+  const { list, arrangement, toggleBasket, isEditing, onOptions } = props;
+  const listRef = useRef<FlashListRef<Line>>(null);
+  const lines = useMemo(() => linesOf(arrangement), [arrangement]);
+  useReveal(listRef, lines);
+
+  const renderLine = useCallback(
+    ({ item: line }: { item: Line }): ReactElement => {
+      switch (line.type) {
+        case 'entry':
+          return <EntryRow line={line} list={list} isEditing={isEditing} onOptions={onOptions} />;
+        case 'heading':
+          return <GroupHeading title={line.title} />;
+        case 'finish':
+          return <Finish list={list} />;
+        case 'basket':
+          return <BasketHeading list={list} arrangement={arrangement} toggleBasket={toggleBasket} />;
+      }
+    },
+    [list, arrangement, toggleBasket, isEditing, onOptions],
+  );
+
+  if (lines.length === 0) {
+    return (
+      <Blank
+        title="Nothing here yet"
+        hint={`Say, type or paste what you need, like “${KINDS[list.kind].example}”.`}
+      />
+    );
+  }
+  return (
+    <FlashList
+      ref={listRef}
+      data={lines}
+      renderItem={renderLine}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      maintainVisibleContentPosition={NO_CORRECTION}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="interactive"
+      contentContainerStyle={list.kind === 'grocery' ? styles.content : styles.contentWithoutHeadings}
+    />
+  );
+});
+
+// The last row can be scrolled clear of a notice.
+const content = { paddingHorizontal: space.gutter, paddingBottom: size.row + space.lg };
+const styles = StyleSheet.create({ content, contentWithoutHeadings: { ...content, paddingTop: space.lg } });

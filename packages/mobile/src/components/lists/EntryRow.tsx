@@ -1,0 +1,95 @@
+import type { List } from '@organizer/shared';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { CardRow } from '@/components/ui/CardRow';
+import { Icon } from '@/components/ui/Icon';
+import { Tap, type TapProps } from '@/components/ui/Tap';
+import type { EntryLine } from '@/hooks/lists/lines';
+import { putBack, toggleEntry } from '@/hooks/mutations/entry-actions';
+import { useEntry } from '@/hooks/queries/useLists';
+import { size, space } from '@/theme/scale';
+import { EntryWords } from './EntryWords';
+
+const MARK_SIZE = 28;
+
+interface EntryRowProps {
+  line: EntryLine;
+  list: List;
+  isEditing: boolean;
+  onOptions: (entryId: string) => void;
+  /** A drag handle at the far end. */
+  children?: ReactNode;
+}
+
+/** One entry. Whatever happens to the entry, the row keeps its place and its height. */
+export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRowProps): ReactElement {
+  const { placed, card, place } = line;
+  const current = useEntry(placed.id);
+  const entry = current ?? placed;
+  const isRemoved = current?.deletedAt !== null;
+  const isReworded = entry.text !== placed.text;
+  const showsAmount = list.kind === 'grocery';
+  const openOptions = (): void => onOptions(entry.id);
+
+  const ticking: TapProps = {
+    role: 'checkbox',
+    'aria-label': entry.text,
+    'aria-checked': entry.checked,
+    onPress: () => toggleEntry(entry),
+    onLongPress: openOptions,
+    accessibilityActions: [{ name: 'longpress', label: 'Edit' }],
+    onAccessibilityAction: openOptions,
+  };
+  const editing: TapProps = { 'aria-label': `Edit ${entry.text}`, onPress: openOptions };
+  const removed: TapProps = {
+    'aria-label': `${entry.text} was removed. Put back`,
+    onPress: () => putBack(entry),
+  };
+  const mark = isRemoved ? 'remove' : entry.checked ? 'checkmark-circle' : 'ellipse-outline';
+  return (
+    <CardRow isFirst={place === 0} isLast={place === card.length - 1} style={styles.card}>
+      <Tap {...(isRemoved ? removed : isEditing ? editing : ticking)} style={styles.row}>
+        <View style={styles.slot}>
+          {isEditing && !isRemoved ? (
+            <Icon name="create-outline" color="accent" />
+          ) : (
+            <Icon name={mark} size={MARK_SIZE} color={mark === 'checkmark-circle' ? 'accent' : 'thirdText'} />
+          )}
+        </View>
+        <View style={styles.words}>
+          <View aria-hidden={isReworded} style={isReworded && styles.unseen}>
+            <EntryWords text={placed.text} showsAmount={showsAmount} isStruck={entry.checked || isRemoved} />
+          </View>
+          {isReworded && (
+            <View style={[StyleSheet.absoluteFill, styles.newWords]}>
+              <EntryWords
+                text={entry.text}
+                showsAmount={showsAmount}
+                isStruck={entry.checked || isRemoved}
+                numberOfLines={1}
+              />
+            </View>
+          )}
+        </View>
+      </Tap>
+      {children}
+    </CardRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row' },
+  row: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    minHeight: size.row,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
+  slot: { width: MARK_SIZE, alignItems: 'center' },
+  words: { flex: 1 },
+  unseen: { opacity: 0 },
+  newWords: { justifyContent: 'center' },
+});

@@ -1,0 +1,54 @@
+import type { List } from '@organizer/shared';
+import { useState, type ReactElement } from 'react';
+import { Screen } from '@/components/common/Screen';
+import { TopBar } from '@/components/common/TopBar';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { useArrangement } from '@/hooks/lists/useArrangement';
+import { useListNews } from '@/hooks/lists/useListNews';
+import { useEntry } from '@/hooks/queries/useLists';
+import { AddBar } from './AddBar';
+import { EntryList } from './EntryList';
+import { EntrySheet } from './EntrySheet';
+import { ListProgress } from './ListProgress';
+import { ListSheet } from './ListSheet';
+
+export function ListDetail({ list }: { list: List }): ReactElement {
+  const { arrangement, tidy, toggleBasket } = useArrangement(list);
+  const [isEditing, setEditing] = useState(false);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const [chosenId, setChosenId] = useState('');
+  const chosen = useEntry(chosenId);
+  useListNews(list.id);
+  const footer = isEditing ? (
+    <Button label="Done" onPress={() => setEditing(false)} />
+  ) : (
+    <AddBar list={list} />
+  );
+  return (
+    <Screen footer={footer}>
+      <TopBar title={list.name} />
+      <ListProgress list={list} arrangement={arrangement} tidy={tidy}>
+        <IconButton icon="ellipsis-horizontal" label="List options" onPress={() => setMenuOpen(true)} />
+      </ListProgress>
+      <EntryList
+        list={list}
+        arrangement={arrangement}
+        toggleBasket={toggleBasket}
+        isEditing={isEditing}
+        onOptions={setChosenId}
+      />
+      {isMenuOpen && (
+        <ListSheet list={list} onEditEntries={() => setEditing(true)} onClose={() => setMenuOpen(false)} />
+      )}
+      {chosen && (
+        <EntrySheet
+          entry={chosen}
+          list={list}
+          neighbours={arrangement.groups.find(({ aisle }) => aisle === null)?.entries ?? []}
+          onClose={() => setChosenId('')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { AISLE_LABELS, type Entry } from '@organizer/shared';
+import type { Arrangement } from '@/stores/lists/arrangement';
+
+export interface EntryLine {
+  type: 'entry';
+  key: string;
+  /** As it was when the row was placed; the row keeps the height that this gave it. */
+  placed: Entry;
+  /** The entries of the row's card, and its place among them. */
+  card: Entry[];
+  place: number;
+}
+
+/** One line of the screen, for a list that recycles its rows. */
+export type Line =
+  | EntryLine
+  | { type: 'heading'; key: string; title: string }
+  | { type: 'finish'; key: string }
+  | { type: 'basket'; key: string };
+
+const heading = (title: string): Line => ({ type: 'heading', key: title, title });
+
+const cardLines = (card: Entry[]): Line[] =>
+  card.map((placed, place) => ({ type: 'entry', key: placed.id, placed, card, place }));
+
+/** Arrivals come last of all, so that they push nothing down. */
+export function linesOf({ groups, basket, isBasketOpen, arrivals }: Arrangement): Line[] {
+  const lines = groups.flatMap(({ aisle, entries }) => [
+    ...(aisle ? [heading(AISLE_LABELS[aisle])] : []),
+    ...cardLines(entries),
+  ]);
+  if (basket.length > 0 && groups.length === 0) lines.push({ type: 'finish', key: 'finish' });
+  if (basket.length > 0)
+    lines.push({ type: 'basket', key: 'basket' }, ...cardLines(isBasketOpen ? basket : []));
+  if (arrivals.length > 0) lines.push(heading('Just added'), ...cardLines(arrivals));
+  return lines;
+}

@@ -1,0 +1,60 @@
+import type { List } from '@organizer/shared';
+import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { messageOf } from '@/lib/failure';
+import { storage } from '@/lib/storage';
+import { planEntries } from '@/stores/entry-plan';
+import { commitAndSay } from '@/stores/lists/own-edits';
+import { readEntries } from '@/stores/lists/read-entries';
+import { pastThings, suggest } from '@/stores/lists/suggestions';
+import { entriesOf } from '@/stores/lists/things';
+import { additionNotice } from '@/stores/lists/wording';
+import { useRecords } from '@/stores/records.store';
+import { useProfile } from '../queries/useProfile';
+
+// The records store reports a failing disk; a draft has nothing to add.
+const ignore = (): void => undefined;
+
+export interface EntryDraft {
+  text: string;
+  error?: string;
+  setText: (text: string) => void;
+  /** Adds what the text holds, or else these entries in its place, and empties it. */
+  add: (texts?: string[]) => void;
+}
+
+/** The words on their way into a list. They are kept on the device until they are added. */
+export function useEntryDraft(list: List): EntryDraft {
+  const key = `${useProfile().id}/entry-draft/${list.id}`;
+  const [draft, setDraft] = useState<{ text: string; error?: string }>({ text: '' });
+  useEffect(() => {
+    storage.get(key).then((text) => text && setDraft((now) => (now.text ? now : { text })), ignore);
+  }, [key]);
+
+  const setText = useCallback(
+    (text: string) => {
+      setDraft({ text });
+      (text ? storage.set([[key, text]]) : storage.remove([key])).catch(ignore);
+    },
+    [key],
+  );
+
+  function add(texts?: string[]): void {
+    try {
+      const plan = planEntries(useRecords.getState().tables, list, texts ?? readEntries(list, draft.text));
+      if (plan.entries.length === 0) throw new Error('Type or say what to add');
+      void commitAndSay(additionNotice(plan.entries, list.name), plan, plan.entries.at(-1)?.id);
+      setText('');
+    } catch (failure) {
+      setDraft({ text: draft.text, error: messageOf(failure) });
+    }
+  }
+  return { ...draft, setText, add };
+}
+
+export function useSuggestions(listId: string, typed: string): string[] {
+  const entries = useRecords(({ tables }) => tables.entry);
+  // A tick is drawn first; the suggestions can follow.
+  const settled = useDeferredValue(entries);
+  const past = useMemo(() => pastThings(entriesOf(settled, listId)), [settled, listId]);
+  return useMemo(() => suggest(past, typed), [past, typed]);
+}
