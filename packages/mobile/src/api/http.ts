@@ -2,19 +2,9 @@ import { apiErrorSchema } from '@organizer/shared';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { ZodType } from 'zod';
 import { serverUrl } from '@/lib/server-url';
+import { RequestFailure } from './request-failure';
 
 const TIMEOUT_MS = 15_000;
-
-/** A call that did not succeed. `message` is fit to show; `status` is null when no answer came. */
-export class RequestFailure extends Error {
-  constructor(
-    message: string,
-    readonly status: number | null,
-    readonly code: string,
-  ) {
-    super(message);
-  }
-}
 
 interface Credentials {
   token: () => string | null;
@@ -31,8 +21,10 @@ const client = axios.create({ baseURL: `${serverUrl()}/api/v1`, timeout: TIMEOUT
 
 function toFailure(error: unknown): RequestFailure {
   const response = isAxiosError<unknown>(error) ? error.response : undefined;
-  if (!response)
-    return new RequestFailure("Can't reach the server. Check your connection.", null, 'unreachable');
+  if (!response) {
+    const code = isAxiosError(error) && error.code === 'ECONNABORTED' ? 'timed_out' : 'unreachable';
+    return new RequestFailure("Can't reach the server. Check your connection.", null, code);
+  }
   const { data: refusal } = apiErrorSchema.safeParse(response.data);
   const message = refusal?.message ?? `The server answered with error ${response.status}. Try again soon.`;
   return new RequestFailure(message, response.status, refusal?.code ?? 'unexpected');

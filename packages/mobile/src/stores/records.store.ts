@@ -2,10 +2,12 @@ import type { Profile } from '@organizer/shared';
 import { create } from 'zustand';
 import { postSync } from '@/api/endpoints/sync';
 import { newId } from '@/lib/ids';
+import { hearOtherTabs, tellOtherTabs } from '@/lib/other-tabs';
 import { storage } from '@/lib/storage';
-import { Replica, type ReplicaView } from './sync/replica';
+import { Replica } from './sync/replica';
 import { createSyncScheduler, type SyncScheduler } from './sync/scheduler';
-import { emptyRowMaps, type Change, type Tables } from './sync/tables';
+import type { Change } from './sync/tables';
+import { emptyView, type ReplicaView } from './sync/view';
 
 const DEVICE_ID_KEY = 'device-id';
 
@@ -15,14 +17,7 @@ export interface RecordsState extends ReplicaView {
 }
 
 /** The signed-in account's data. Screens read only this; every edit goes through `commit`. */
-export const useRecords = create<RecordsState>(() => ({
-  tables: emptyRowMaps() as Tables,
-  pendingIds: new Set(),
-  refused: [],
-  syncedAt: null,
-  isStorageFailing: false,
-  isOffline: false,
-}));
+export const useRecords = create<RecordsState>(() => ({ ...emptyView(), isOffline: false }));
 
 let account: { replica: Replica; scheduler: SyncScheduler } | null = null;
 
@@ -30,7 +25,8 @@ async function loadDeviceId(): Promise<string> {
   const stored = await storage.get(DEVICE_ID_KEY);
   if (stored !== null) return stored;
   const deviceId = newId();
-  await storage.set([[DEVICE_ID_KEY, deviceId]]);
+  // On a full disk an id for this run will do; the replica reports the disk.
+  await storage.set([[DEVICE_ID_KEY, deviceId]]).catch(() => undefined);
   return deviceId;
 }
 
@@ -49,6 +45,7 @@ export async function openRecords(profile: Profile): Promise<void> {
     (isOk) => useRecords.setState({ isOffline: !isOk }),
   );
   account = { replica, scheduler };
+  useRecords.setState({ isOffline: false });
 }
 
 /** The tables stay in memory until the next account opens, because screens still read them as they leave. */
@@ -66,12 +63,14 @@ export function requestSync(): Promise<boolean> {
 /** Applies the changes as one action, and resolves to whether they are safe on the device. */
 export async function commit(changes: Change[]): Promise<boolean> {
   const isStored = (await account?.replica.commit(changes)) ?? false;
+  tellOtherTabs('queue');
   void requestSync();
   return isStored;
 }
 
 export async function dismissRefused(opIds: string[]): Promise<void> {
   await account?.replica.dismissRefused(opIds);
+  tellOtherTabs('queue');
 }
 
 export function selectProfile({ tables }: RecordsState): Profile {
@@ -79,3 +78,5 @@ export function selectProfile({ tables }: RecordsState): Profile {
   if (!profile) throw new Error('The profile was read before an account was opened');
   return profile;
 }
+
+hearOtherTabs('queue', requestSync);

@@ -49,6 +49,8 @@ export const syncRequestSchema = z.object({
   /** Each is checked against `writeSchema` alone, so that one bad write blocks no other. */
   writes: z.array(z.looseObject({ opId: idSchema })).max(LIMITS.writesPerBatch),
   cursor: cursorSchema,
+  /** From the last answer. A server that does not know it was restored from a backup, and answers 409. */
+  witness: instantSchema.optional(),
 });
 
 export const outcomeSchema = z.discriminatedUnion('status', [
@@ -69,6 +71,9 @@ export const syncResponseSchema = z.object({
   /** A page of changes, and the current state of each row that this request wrote. */
   rows: rowsSchema,
   cursor: cursorSchema,
+  /** When the server made the newest change that this answer has seen. */
+  witness: instantSchema.optional(),
+  serverTime: instantSchema.optional(),
   hasMore: z.boolean(),
   /** Every list that the user belongs to. The device drops the others. */
   listIds: z.array(idSchema),

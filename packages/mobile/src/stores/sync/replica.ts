@@ -1,19 +1,15 @@
-import { LIMITS, type Profile, type SyncRequest, type SyncResponse, type Write } from '@organizer/shared';
+import type { Profile, SyncRequest, SyncResponse, Write } from '@organizer/shared';
+import { hasCode } from '@/api/request-failure';
+import { takeTurns } from '@/lib/in-turn';
 import type { KeyValueStore } from '@/lib/key-value';
-import { Outbox, type QueuedWrite } from './outbox';
-import { replay } from './replay';
+import { Courier } from './courier';
+import { Outbox } from './outbox';
+import { wordsIn, type QueuedWrite } from './queued-write';
+import { rescueWrites } from './rescue';
 import { RowCache } from './row-cache';
-import { emptyRowMaps, ROW_KINDS, type Change, type RowMaps, type RowRef, type Tables } from './tables';
-
-export interface ReplicaView {
-  /** The server's rows with the queue laid over them. */
-  tables: Tables;
-  pendingIds: ReadonlySet<string>;
-  refused: QueuedWrite[];
-  syncedAt: number | null;
-  /** The last attempt to store something on the device failed, as on a full disk. */
-  isStorageFailing: boolean;
-}
+import { RowSet } from './row-set';
+import type { Change, RowRef } from './tables';
+import { emptyView, nextPendingIds, nextRefused, nextTables, type ReplicaView } from './view';
 
 export interface ReplicaPorts {
   profile: Profile;
@@ -22,29 +18,30 @@ export interface ReplicaPorts {
   exchange: (request: SyncRequest) => Promise<SyncResponse>;
   now: () => number;
   newId: () => string;
-  publish: (view: Partial<ReplicaView>) => void;
+  publish: (view: ReplicaView) => void;
 }
 
 /** One account's data on one device: it shows edits at once, stores them, and trades them with the server. */
 export class Replica {
   private readonly cache: RowCache;
   private readonly outbox: Outbox;
-  private shown = emptyRowMaps();
-  private saving: Promise<unknown> = Promise.resolve();
+  private readonly courier: Courier;
+  /** Storage calls run in turn, so an older state never lands on top of a newer one. */
+  private readonly inTurn = takeTurns();
+  private view = emptyView();
   private isClosed = false;
 
   private constructor(private readonly ports: ReplicaPorts) {
     this.cache = new RowCache(ports.storage, `${ports.profile.id}/rows/`);
     this.outbox = new Outbox(ports.storage, `${ports.profile.id}/outbox/`);
+    this.courier = new Courier((request) => this.exchange(request), ports.now);
   }
 
+  /** Opens with whatever the device's storage can give; it never fails. */
   static async open(ports: ReplicaPorts): Promise<Replica> {
     const replica = new Replica(ports);
-    const { cache, outbox } = replica;
-    await Promise.all([cache.load(), outbox.load()]);
-    cache.absorb({ profile: [ports.profile] });
-    for (const kind of ROW_KINDS) replica.shown[kind] = new Map(cache.rows[kind]);
-    replica.show(outbox.waiting());
+    const [queued] = await Promise.all([replica.loadQueue(), replica.cache.load(ports.profile, ports.now())]);
+    replica.show([...replica.cache.held.refs(), ...queued]);
     return replica;
   }
 
@@ -52,85 +49,120 @@ export class Replica {
   commit(changes: Change[]): Promise<boolean> {
     const { deviceId, now, newId } = this.ports;
     const updatedAt = new Date(now()).toISOString();
-    const writes = changes.map((change): Write => {
-      const baseRev = this.cache.rows[change.kind].get(change.rowId)?.rev ?? 0;
-      return { ...change, opId: newId(), deviceId, updatedAt, baseRev };
+    const queued = changes.map((change): QueuedWrite => {
+      const baseRev = this.cache.held.rows[change.kind].get(change.rowId)?.rev ?? 0;
+      const [about] = wordsIn(this.view.tables[change.kind].get(change.rowId));
+      return { write: { ...change, opId: newId(), deviceId, updatedAt, baseRev }, about };
     });
-    this.outbox.add(writes, now());
-    this.show(writes);
-    return this.store(() => this.outbox.save());
+    this.outbox.add(queued, now());
+    this.show(changes);
+    return this.save();
   }
 
   dismissRefused(opIds: string[]): Promise<boolean> {
     this.outbox.dismiss(opIds);
     this.show([]);
-    return this.store(() => this.outbox.save());
+    return this.save();
   }
 
   /** Sends the queue and pulls until both are empty. Run one at a time. */
   async sync(): Promise<void> {
-    let hasMore = true;
-    while (!this.isClosed && (hasMore || this.outbox.waiting().length > 0)) {
-      const writes = this.outbox.waiting().slice(0, LIMITS.writesPerBatch);
-      const sentAt = new Date(this.ports.now()).toISOString();
-      const response = await this.ports.exchange({ sentAt, writes, cursor: this.cache.progress.cursor });
-      if (this.isClosed) return;
-      await this.receive(response, writes);
-      hasMore = response.hasMore;
+    this.show(await this.loadQueue());
+    try {
+      await this.drain();
+    } catch (failure) {
+      if (!hasCode(failure, 'history_lost')) throw failure;
+      await this.readAgain({ isRescuing: true });
     }
+    if (this.cache.isInDoubt) await this.readAgain({ isRescuing: false });
   }
 
   /** Removes the rows from the device. The queue waits for its author. */
   async close(): Promise<void> {
     this.isClosed = true;
-    await this.store(() => this.cache.erase());
+    await this.inTurn(() => Promise.allSettled([this.cache.erase(), this.outbox.saveAdded()]));
   }
 
-  private async receive(
-    { rows, listIds, cursor, hasMore, outcomes }: SyncResponse,
-    sent: Write[],
-  ): Promise<void> {
-    const changed = [...this.cache.absorb(rows), ...this.cache.keepOnlyLists(listIds)];
-    this.cache.progress = { cursor, syncedAt: hasMore ? this.cache.progress.syncedAt : this.ports.now() };
-    this.outbox.settle(outcomes);
-    this.show([...changed, ...sent]);
-    // Rows first: a kill before the queue is saved only repeats writes, which the server recognises.
-    await this.store(async () => {
-      await this.cache.save();
-      await this.outbox.save();
-    });
-  }
-
-  /** Works out again only the rows named, so that every other row keeps its identity and is not redrawn. */
-  private show(touched: RowRef[]): void {
-    const waiting = this.outbox.waiting();
-    const next: RowMaps = { ...this.shown };
-    const put = ({ kind, rowId }: RowRef, row: ReturnType<typeof replay>): void => {
-      if (next[kind] === this.shown[kind]) next[kind] = new Map(next[kind]);
-      if (row) next[kind].set(rowId, row);
-      else next[kind].delete(rowId);
-    };
-    for (const ref of touched) put(ref, this.cache.rows[ref.kind].get(ref.rowId));
-    const touchedIds = new Set(touched.map(({ rowId }) => rowId));
-    for (const write of waiting.filter(({ rowId }) => touchedIds.has(rowId))) {
-      put(write, replay(next[write.kind].get(write.rowId), write, this.ports.profile.id));
+  private async drain(): Promise<void> {
+    for (let hasMore = true; hasMore || this.outbox.waiting().length > 0;) {
+      const waiting = this.outbox.waiting();
+      const response = await this.courier.trade(waiting, this.cache.held.place);
+      const answered: Write[] = waiting.slice(0, response.outcomes.length);
+      this.outbox.settle(response.outcomes);
+      this.show([...this.cache.take(response, this.ports.now()), ...answered]);
+      await this.save();
+      hasMore = response.hasMore;
     }
-    if (touched.length > 0) this.shown = next;
-    this.ports.publish({
-      tables: this.shown as Tables,
-      pendingIds: new Set(waiting.map(({ rowId }) => rowId)),
-      refused: this.outbox.all().filter(({ refusal }) => refusal !== undefined),
-      syncedAt: this.cache.progress.syncedAt,
+  }
+
+  /** The old rows stay on screen and in storage until the new ones are all there. */
+  private async readAgain({ isRescuing }: { isRescuing: boolean }): Promise<void> {
+    const { profile, now, newId } = this.ports;
+    const fresh = new RowSet();
+    const rescuer = { userId: profile.id, newId, clockErrorMs: 0 };
+    for (let hasMore = true; hasMore;) {
+      const response = await this.courier.trade([], fresh.place);
+      fresh.take(response);
+      if (response.serverTime) rescuer.clockErrorMs = now() - Date.parse(response.serverTime);
+      hasMore = response.hasMore;
+    }
+    const lost = isRescuing ? rescueWrites(this.cache.held.rows, fresh.rows, rescuer) : [];
+    this.outbox.addInFront(lost.map((write) => ({ write })));
+    this.show(this.cache.replace(fresh, now()));
+    await this.save();
+    if (this.outbox.waiting().length > 0) await this.drain();
+  }
+
+  /** Once closed, the session may be someone else's: nothing goes out under it, and no late answer is kept. */
+  private async exchange(request: SyncRequest): Promise<SyncResponse> {
+    const response = this.isClosed ? null : await this.ports.exchange(request);
+    if (response === null || this.isClosed) throw new Error('The account was closed');
+    return response;
+  }
+
+  /** A queue that cannot be read now stays where it is, and the next sync looks again. */
+  private loadQueue(): Promise<Write[]> {
+    return this.inTurn(() => this.outbox.load()).catch(() => {
+      this.view = { ...this.view, isStorageFailing: true };
+      return [];
     });
   }
 
-  /** Storage calls run in turn, so an older state never lands on top of a newer one. */
-  private store(save: () => Promise<void>): Promise<boolean> {
-    const attempt = this.saving.then(save).then(
-      () => true,
-      () => false,
-    );
-    this.saving = attempt.then((isStored) => this.ports.publish({ isStorageFailing: !isStored }));
-    return attempt;
+  /** A write leaves the stored queue only after its row is stored, so a kill at any point only repeats work. */
+  private save(): Promise<boolean> {
+    return this.inTurn(async () => {
+      let isQueueSafe = false;
+      let isStorageFailing = false;
+      try {
+        await this.outbox.saveAdded();
+        isQueueSafe = true;
+        await this.cache.save();
+        await this.outbox.saveSettled();
+      } catch {
+        isStorageFailing = true;
+      }
+      if (isStorageFailing !== this.view.isStorageFailing) this.publish({ isStorageFailing });
+      return isQueueSafe;
+    });
+  }
+
+  private show(touched: RowRef[]): void {
+    const { tables, pendingIds, refused } = this.view;
+    const waiting = this.outbox.waiting();
+    this.publish({
+      tables: nextTables(tables, touched, {
+        rows: this.cache.held.rows,
+        waiting,
+        userId: this.ports.profile.id,
+      }),
+      pendingIds: nextPendingIds(pendingIds, waiting),
+      refused: nextRefused(refused, this.outbox.refused()),
+      syncedAt: this.cache.syncedAt,
+    });
+  }
+
+  private publish(parts: Partial<ReplicaView>): void {
+    this.view = { ...this.view, ...parts };
+    if (!this.isClosed) this.ports.publish(this.view);
   }
 }

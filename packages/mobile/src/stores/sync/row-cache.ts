@@ -1,90 +1,136 @@
-import type { Cursor, RowKind, Rows } from '@organizer/shared';
+import {
+  DAY_MS,
+  LIMITS,
+  syncRequestSchema,
+  type Profile,
+  type RowKind,
+  type SyncResponse,
+} from '@organizer/shared';
+import { z } from 'zod';
 import type { KeyValueStore, Pair } from '@/lib/key-value';
-import { emptyRowMaps, ROW_KINDS, type Row, type RowRef } from './tables';
+import { parseStored } from '@/lib/stored-json';
+import { RowSet } from './row-set';
+import { ROW_KINDS, type Row, type RowRef } from './tables';
 
-interface Progress {
-  cursor: Cursor;
-  /** When the device last had everything that the server had. */
-  syncedAt: number | null;
-}
+const PROGRESS = 'progress';
+
+const progressSchema = z.object({
+  place: syncRequestSchema.pick({ cursor: true, witness: true }),
+  syncedAt: z.number().nullable(),
+  /** Of the rows that `place` was saved with; null while they are in doubt. */
+  checksum: z.number().nullable(),
+});
+
+// Checking every field of 10,000 rows would slow each start; the checksum notices what is missing.
+const shelfSchema = z.custom<Row[]>(
+  (rows) => Array.isArray(rows) && rows.every((row?: Partial<Row>) => typeof row?.id === 'string'),
+);
 
 // Up to 256 values a kind: few enough to load quickly, and each small enough to rewrite on every change.
-const shelfOf = (id: string): string => id.slice(0, 2);
+const shelfOf = (kind: RowKind, id: string): string => `${kind}/${id.slice(0, 2)}`;
 
-/** The server's rows as the device last saw them, and how far it has read. */
+function checksumOf({ rows }: RowSet): number {
+  let sum = 0;
+  for (const kind of ROW_KINDS) {
+    rows[kind].forEach(({ id, rev }) => {
+      sum = (sum + Math.imul(Number.parseInt(id.slice(-8), 16) | 1, rev + 1)) | 0;
+    });
+  }
+  return sum;
+}
+
+/**
+ * The server's rows in the device's storage. Nothing locks it: a kill or a second tab may leave shelves
+ * from one moment under a cursor from another. The next start sees that by the checksum, and doubts them.
+ */
 export class RowCache {
-  readonly rows = emptyRowMaps();
-  progress: Progress = { cursor: {}, syncedAt: null };
-  private unsavedShelves = new Set<string>();
+  held = new RowSet();
+  /** When the device last had everything that the server had. */
+  syncedAt: number | null = null;
+  /** The rows are fit to show, but only reading them all again can tell what they lack. */
+  isInDoubt = false;
+  private unsaved = new Set<string>();
 
   constructor(
     private readonly storage: KeyValueStore,
     private readonly prefix: string,
   ) {}
 
-  async load(): Promise<void> {
-    for (const [key, value] of await this.storage.getAll(this.prefix)) {
-      const name = key.slice(this.prefix.length).split('/')[0] as RowKind | 'progress';
-      if (name === 'progress') this.progress = JSON.parse(value) as Progress;
-      else for (const row of JSON.parse(value) as Row[]) this.rows[name].set(row.id, row);
+  /** `profile` stands in until the server sends one. */
+  async load(profile: Profile, now: number): Promise<void> {
+    const pairs = await this.storage.getAll(this.prefix).catch((): Pair[] => []);
+    const stored = new Map(pairs.map(([key, value]) => [key.slice(this.prefix.length), value]));
+    const { rows } = this.held;
+    for (const [name, value] of stored) {
+      const kind = ROW_KINDS.find((each) => name.startsWith(`${each}/`));
+      if (kind) for (const row of parseStored(shelfSchema, value) ?? []) rows[kind].set(row.id, row);
     }
+    const progress = parseStored(progressSchema, stored.get(PROGRESS));
+    this.held.place = progress?.place ?? this.held.place;
+    this.syncedAt = progress?.syncedAt ?? null;
+    this.isInDoubt = stored.size > 0 && progress?.checksum !== checksumOf(this.held);
+    this.forgetItemsDeletedBefore(new Date(now - LIMITS.restoreDays * DAY_MS).toISOString());
+    if (rows.profile.size > 0) return;
+    rows.profile.set(profile.id, profile);
+    this.unsaved.add(shelfOf('profile', profile.id));
   }
 
-  /** Takes the rows that are newer than those held, and says which they were. */
-  absorb(arrived: Partial<Rows>): RowRef[] {
-    return ROW_KINDS.flatMap((kind) =>
-      (arrived[kind] ?? []).flatMap((row: Row) => {
-        if ((this.rows[kind].get(row.id)?.rev ?? -1) >= row.rev) return [];
-        this.rows[kind].set(row.id, row);
-        return [this.markUnsaved(kind, row.id)];
-      }),
-    );
+  take(response: SyncResponse, now: number): RowRef[] {
+    if (!response.hasMore && !this.isInDoubt) this.syncedAt = now;
+    return this.markUnsaved(this.held.take(response));
   }
 
-  /** Drops every other list with its entries, and says which rows went. */
-  keepOnlyLists(listIds: string[]): RowRef[] {
-    const kept = new Set(listIds);
-    return (['list', 'entry'] as const).flatMap((kind) =>
-      [...this.rows[kind].values()].flatMap((row) => {
-        if (kept.has('listId' in row ? (row.listId ?? '') : row.id)) return [];
-        this.rows[kind].delete(row.id);
-        return [this.markUnsaved(kind, row.id)];
-      }),
-    );
+  /** Swaps in rows that were read from the start, and says which rows either set had. */
+  replace(fresh: RowSet, now: number): RowRef[] {
+    const refs = [...this.held.refs(), ...fresh.refs()];
+    this.held = fresh;
+    this.syncedAt = now;
+    this.isInDoubt = false;
+    return this.markUnsaved(refs);
   }
 
-  /** The cursor is saved after its rows, so a kill in between only repeats a pull. */
   async save(): Promise<void> {
-    const shelves = this.unsavedShelves;
-    const progress = JSON.stringify(this.progress);
-    this.unsavedShelves = new Set();
+    const names = this.unsaved;
+    if (!names.has(PROGRESS)) return;
+    this.unsaved = new Set();
     try {
-      await this.storage.set(this.serialize(shelves));
+      await this.storage.set(this.serialize(names));
     } catch (error) {
-      for (const shelf of shelves) this.unsavedShelves.add(shelf);
+      for (const name of names) this.unsaved.add(name);
       throw error;
     }
-    await this.storage.set([[`${this.prefix}progress`, progress]]);
   }
 
-  /** The cursor goes first, so that it never outlives its rows. */
-  async erase(): Promise<void> {
-    await this.storage.remove([`${this.prefix}progress`]);
-    await this.storage.removeAll(this.prefix);
+  erase(): Promise<void> {
+    this.unsaved = new Set();
+    return this.storage.removeAll(this.prefix);
   }
 
-  private markUnsaved(kind: RowKind, rowId: string): RowRef {
-    this.unsavedShelves.add(`${kind}/${shelfOf(rowId)}`);
-    return { kind, rowId };
+  private forgetItemsDeletedBefore(instant: string): void {
+    this.held.rows.item.forEach(({ id, deletedAt }, _, items) => {
+      if (deletedAt === null || deletedAt >= instant) return;
+      items.delete(id);
+      this.unsaved.add(shelfOf('item', id));
+    });
   }
 
-  private serialize(shelves: Set<string>): Pair[] {
-    const contents = new Map([...shelves].map((shelf): [string, Row[]] => [shelf, []]));
-    for (const kind of ROW_KINDS.filter((each) =>
-      [...shelves].some((shelf) => shelf.startsWith(`${each}/`)),
-    )) {
-      for (const row of this.rows[kind].values()) contents.get(`${kind}/${shelfOf(row.id)}`)?.push(row);
+  private markUnsaved(refs: RowRef[]): RowRef[] {
+    for (const { kind, rowId } of refs) this.unsaved.add(shelfOf(kind, rowId));
+    this.unsaved.add(PROGRESS);
+    return refs;
+  }
+
+  private serialize(names: Set<string>): Pair[] {
+    const { held, syncedAt, isInDoubt } = this;
+    const shelfNames = [...names].filter((name) => name !== PROGRESS);
+    const shelves = new Map(shelfNames.map((name): [string, Row[]] => [name, []]));
+    for (const kind of ROW_KINDS.filter((each) => shelfNames.some((name) => name.startsWith(`${each}/`)))) {
+      held.rows[kind].forEach((row) => shelves.get(shelfOf(kind, row.id))?.push(row));
     }
-    return [...contents].map(([shelf, rows]) => [this.prefix + shelf, JSON.stringify(rows)]);
+    const progress = { place: held.place, syncedAt, checksum: isInDoubt ? null : checksumOf(held) };
+    return [...shelves, [PROGRESS, progress] as const].map(([name, value]) => [
+      this.prefix + name,
+      JSON.stringify(value),
+    ]);
   }
 }
