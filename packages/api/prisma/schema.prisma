@@ -44,6 +44,10 @@ model User {
   invitesMade Invite[]     @relation("made")
   invitesUsed Invite[]     @relation("used")
   outcomes    Outcome[]
+
+  calendarLink   CalendarLink?
+  calendarCopies CalendarCopy[]
+  importedEvents ImportedEvent[]
 }
 
 model Session {
@@ -198,6 +202,56 @@ model Invite {
   joiner  User? @relation("used", fields: [usedBy], references: [id], onDelete: SetNull)
 
   @@index([listId])
+}
+
+/// Google's access token is never stored: devices send it with each call.
+model CalendarLink {
+  userId       String    @id @db.Uuid
+  provider     String
+  calendarId   String
+  calendarName String
+  status       String
+  syncToken    String?
+  /// When the calendar was last read whole, which fixed the days that are imported.
+  importedAt   DateTime?
+  lastSyncAt   DateTime?
+  /// Held while one device works on the link.
+  busyUntil    DateTime?
+
+  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
+}
+
+/// One of the app's events as written to Google. `ours` and `theirs` are each side's hashes when they last agreed.
+model CalendarCopy {
+  itemId     String @id @db.Uuid
+  userId     String @db.Uuid
+  calendarId String
+  eventId    String
+  state      String
+  ours       Json
+  theirs     Json
+
+  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@index([userId])
+}
+
+model ImportedEvent {
+  id         String    @id @db.Uuid
+  userId     String    @db.Uuid
+  eventId    String
+  title      String
+  startAt    DateTime
+  endAt      DateTime
+  allDay     Boolean
+  rev        Int
+  updatedAt  DateTime
+  deletedAt  DateTime?
+  contenders Json?
+
+  user User @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@index([userId, rev])
 }
 
 /// What became of a write, so that a retry gets the same answer. `refusal` is null when it was applied.

@@ -4,6 +4,7 @@ import { normalizeIp, ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler'
 import { MINUTE_MS } from '@organizer/shared';
 import { Clock } from './common/clock';
 import { SessionGuard, type SignedRequest } from './common/session.guard';
+import { CalendarModule } from './modules/calendar/calendar.module';
 import { Connection } from './modules/database/connection';
 import { DatabaseModule } from './modules/database/database.module';
 import { HealthModule } from './modules/health/health.module';
@@ -30,7 +31,7 @@ function requester(request: object): string {
 }
 
 @Module({
-  imports: [DatabaseModule, HealthModule, SessionsModule, SignInModule, SyncModule],
+  imports: [CalendarModule, DatabaseModule, HealthModule, SessionsModule, SignInModule, SyncModule],
   providers: [
     { provide: APP_GUARD, useClass: SessionGuard },
     { provide: APP_GUARD, useClass: ThrottlerGuard },

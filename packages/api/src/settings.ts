@@ -50,6 +50,15 @@ export const settingsSchema = z
       .describe('Proxies whose X-Forwarded-For counts: a number, or addresses (loopback)'),
     REQUESTS_PER_MINUTE: wholeNumber(1, 1e9).default(1200).describe('For each session and route (1200)'),
     SIGN_INS_PER_HOUR: wholeNumber(1, 1e9).default(600).describe('Codes for each network address (600)'),
+    GOOGLE_WEB_CLIENT_ID: z
+      .string()
+      .endsWith('.apps.googleusercontent.com', 'must end in .apps.googleusercontent.com')
+      .optional()
+      .describe('OAuth client with which browsers connect Google Calendar'),
+    GOOGLE_API_URL: z
+      .url({ protocol: /^https?$/, error: 'must look like https://www.googleapis.com' })
+      .default('https://www.googleapis.com')
+      .describe("Address of Google's Calendar API (https://www.googleapis.com)"),
     WEB_DIR: folder(BUILT_WEB_DIR).describe('Folder of the web app (the built one)'),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {

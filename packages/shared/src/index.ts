@@ -1,5 +1,6 @@
 export * from './schemas/account.schema';
 export * from './schemas/aisle.schema';
+export * from './schemas/calendar.schema';
 export * from './schemas/capture.schema';
 export * from './schemas/card.schema';
 export * from './schemas/entry.schema';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { profileFieldsSchema, profileSchema } from './account.schema';
+import { importedEventSchema } from './calendar.schema';
 import { captureFieldsSchema, captureSchema } from './capture.schema';
 import { entryFieldsSchema, entrySchema } from './entry.schema';
 import { idSchema, instantSchema } from './fields.schema';
@@ -64,6 +65,7 @@ export const rowsSchema = z.object({
   item: z.array(itemSchema),
   list: z.array(listSchema),
   entry: z.array(entrySchema),
+  imported: z.array(importedEventSchema),
 });
 
 export const syncResponseSchema = z.object({

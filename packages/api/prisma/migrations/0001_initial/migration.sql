@@ -162,6 +162,51 @@ CREATE TABLE "Invite" (
 );
 
 -- CreateTable
+CREATE TABLE "CalendarLink" (
+    "userId" UUID NOT NULL,
+    "provider" TEXT NOT NULL,
+    "calendarId" TEXT NOT NULL,
+    "calendarName" TEXT NOT NULL,
+    "status" TEXT NOT NULL,
+    "syncToken" TEXT,
+    "importedAt" TIMESTAMP(3),
+    "lastSyncAt" TIMESTAMP(3),
+    "busyUntil" TIMESTAMP(3),
+
+    CONSTRAINT "CalendarLink_pkey" PRIMARY KEY ("userId")
+);
+
+-- CreateTable
+CREATE TABLE "CalendarCopy" (
+    "itemId" UUID NOT NULL,
+    "userId" UUID NOT NULL,
+    "calendarId" TEXT NOT NULL,
+    "eventId" TEXT NOT NULL,
+    "state" TEXT NOT NULL,
+    "ours" JSONB NOT NULL,
+    "theirs" JSONB NOT NULL,
+
+    CONSTRAINT "CalendarCopy_pkey" PRIMARY KEY ("itemId")
+);
+
+-- CreateTable
+CREATE TABLE "ImportedEvent" (
+    "id" UUID NOT NULL,
+    "userId" UUID NOT NULL,
+    "eventId" TEXT NOT NULL,
+    "title" TEXT NOT NULL,
+    "startAt" TIMESTAMP(3) NOT NULL,
+    "endAt" TIMESTAMP(3) NOT NULL,
+    "allDay" BOOLEAN NOT NULL,
+    "rev" INTEGER NOT NULL,
+    "updatedAt" TIMESTAMP(3) NOT NULL,
+    "deletedAt" TIMESTAMP(3),
+    "contenders" JSONB,
+
+    CONSTRAINT "ImportedEvent_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
 CREATE TABLE "Outcome" (
     "userId" UUID NOT NULL,
     "opId" UUID NOT NULL,
@@ -225,6 +270,12 @@ CREATE INDEX "Membership_userId_idx" ON "Membership"("userId");
 -- CreateIndex
 CREATE INDEX "Invite_listId_idx" ON "Invite"("listId");
 
+-- CreateIndex
+CREATE INDEX "CalendarCopy_userId_idx" ON "CalendarCopy"("userId");
+
+-- CreateIndex
+CREATE INDEX "ImportedEvent_userId_rev_idx" ON "ImportedEvent"("userId", "rev");
+
 -- AddForeignKey
 ALTER TABLE "User" ADD CONSTRAINT "User_id_fkey" FOREIGN KEY ("id") REFERENCES "Scope"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
@@ -263,6 +314,15 @@ ALTER TABLE "Invite" ADD CONSTRAINT "Invite_createdBy_fkey" FOREIGN KEY ("create
 
 -- AddForeignKey
 ALTER TABLE "Invite" ADD CONSTRAINT "Invite_usedBy_fkey" FOREIGN KEY ("usedBy") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "CalendarLink" ADD CONSTRAINT "CalendarLink_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "CalendarCopy" ADD CONSTRAINT "CalendarCopy_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "ImportedEvent" ADD CONSTRAINT "ImportedEvent_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Outcome" ADD CONSTRAINT "Outcome_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;

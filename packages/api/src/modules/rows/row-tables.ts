@@ -53,6 +53,12 @@ export const ROW_TABLES: Record<RowKind, RowTable> = {
     scopeKind: 'list',
     event: 'entry:changed',
   },
+  imported: {
+    name: 'ImportedEvent',
+    columns: Prisma.ImportedEventScalarFieldEnum,
+    scopeColumn: 'userId',
+    ...IN_USER_SCOPE,
+  },
 };
 
 export const ROW_KINDS = Object.keys(ROW_TABLES) as RowKind[];
