@@ -26,6 +26,8 @@ export const AISLE_LABELS: Record<Aisle, string> = {
   other: 'Other',
 };
 
+const CARE_AISLES: Aisle[] = ['personal-care', 'health', 'baby', 'pets'];
+
 export function isNoun({ role }: Term): boolean {
   return role === 'thing' || role === 'head' || role === 'maker' || role === 'form' || role === 'unknown';
 }
@@ -69,7 +71,10 @@ export function isGroceryThing(text: string): boolean {
 export function aisleOf(text: string): Aisle {
   const terms = termsOf(wordsOf(text));
   // What is on a grocery list is most likely a grocery, so any known noun beats an unknown head.
-  const head = headOf(namingNouns(terms).filter(({ role }) => role !== 'unknown'));
+  const nouns = namingNouns(terms).filter(({ role }) => role !== 'unknown');
+  // "Nail polish remover" stands with the nail polish, not with the other removers.
+  const isCleaner = nouns.at(-1)?.role === 'head' && nouns.at(-1)?.aisle === 'household';
+  const head = (isCleaner && nouns.find(({ aisle }) => CARE_AISLES.includes(aisle))) || headOf(nouns);
   const aisle = head?.aisle ?? 'other';
   if (head && head.role !== 'form' && aisle === 'other') return aisle;
   // A word inside a known name ("hot dog buns") shifts nothing.

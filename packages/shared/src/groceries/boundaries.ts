@@ -16,8 +16,9 @@ const RUN: Reading = { isRun: true, trustsCommas: false };
 
 const isKindOf = (lead: Term, noun?: Term): boolean => noun !== undefined && qualifies(lead.key, noun.key);
 
-/** "x4" counts the thing before it. */
-const isMultiplier = ({ role, first }: Term): boolean => role === 'amount' && /^[x×]/.test(first.key);
+/** "x4" and "size 4" tell of the thing before them. */
+const isTrailing = ({ role, first, words }: Term): boolean =>
+  role === 'amount' ? /^[x×]/.test(first.key) : first.key === 'size' && words.length > 1;
 
 /** Anything can be a sauce or a powder, but only an animal has ribs. */
 function takesHead(noun: Term, head: Term, { isRun, trustsCommas }: Reading): boolean {
@@ -91,8 +92,10 @@ export function splitStretch(terms: Term[], hasCommas: boolean): Term[][] {
   const startsAt = (term: Term, next: Term | undefined): boolean => {
     const previous = current.at(-1);
     if (!previous) return true;
-    if (term.role === 'tail' || term.role === 'tail-verb' || isMultiplier(term)) return false;
-    if (isMultiplier(previous)) return current.length > 1;
+    if (term.first.isBracketed) return false;
+    if (previous.last.isBracketed && term.role !== 'tail') return current.some(isNoun);
+    if (term.role === 'tail' || term.role === 'tail-verb' || isTrailing(term)) return false;
+    if (isTrailing(previous)) return current.length > 1;
     return tailOpener
       ? endsTail(tailOpener, previous, term, next)
       : startsThing(previous, term, next, reading);

@@ -1,8 +1,16 @@
 import type { Aisle } from '../schemas/aisle.schema';
 import { AISLE_WORDS } from './lexicon/aisles';
-import { DETERMINERS, FORMS, JOINERS, MODIFIERS, TAIL_OPENERS, TAIL_VERBS } from './lexicon/grammar';
+import {
+  DETERMINERS,
+  FORMS,
+  IRREGULAR_PLURALS,
+  JOINERS,
+  MODIFIERS,
+  TAIL_OPENERS,
+  TAIL_VERBS,
+} from './lexicon/grammar';
 import { OTHER_GOODS } from './lexicon/other-goods';
-import { BRAND_PAIRINGS, KIND_PAIRINGS, type Pairing } from './lexicon/pairings';
+import { BRAND_PAIRINGS, KIND_PAIRINGS, LOOSE_NAMES, type Pairing } from './lexicon/pairings';
 import { loneStemOf, stemOf } from './words';
 
 /**
@@ -26,7 +34,9 @@ const LABELLED_ROLES: Record<string, Role> = { heads: 'head', forms: 'form', mak
  * "eggs noodles" does not find "egg noodles".
  */
 export function phraseKey(leadingKeys: string, lastKey: string): string {
-  return leadingKeys ? leadingKeys + stemOf(lastKey) : loneStemOf(lastKey);
+  return leadingKeys
+    ? stemOf(leadingKeys + (IRREGULAR_PLURALS.get(lastKey) ?? lastKey))
+    : loneStemOf(lastKey);
 }
 
 function keyOfName(name: string): string {
@@ -99,6 +109,13 @@ export function senseOfMisspelling(key: string): Sense | undefined {
       .map(([name, sense]) => [outlineOf(name), sense]),
   );
   return sensesByOutline.get(outlineOf(key));
+}
+
+let looseNames: Set<string> | undefined;
+
+export function isLooseName(key: string): boolean {
+  looseNames ??= keysOf(LOOSE_NAMES);
+  return looseNames.has(key);
 }
 
 /** With no noun given, asks whether the lead pairs with anything. */

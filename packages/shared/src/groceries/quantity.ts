@@ -1,7 +1,15 @@
-import { CONTAINERS, MEASURES, NUMBER_WORDS, PACK_SIZES, VAGUE_COUNTS } from './lexicon/quantities';
+import { phraseKey, senseOf } from './lexicon';
+import {
+  CONTAINERS,
+  MEASURES,
+  NOT_COUNTED,
+  NUMBER_WORDS,
+  PACK_SIZES,
+  VAGUE_COUNTS,
+} from './lexicon/quantities';
 import { stemOf, type Word } from './words';
 
-const FIGURE = /^(?!0\d)(?:\d{1,4}(?:[.,/-]\d{1,3})?[½¼¾⅓⅔]?|\.\d+|[½¼¾⅓⅔])$/;
+const FIGURE = /^(?!0\d)(?:\d{1,4}(?:[.,-]\d{1,3})?[½¼¾⅓⅔]?|\d\/\d|\.\d+|[½¼¾⅓⅔])$/;
 const FIGURE_WITH_UNIT = /^(?:\d+[x×])?[\d.,/½¼¾]+([a-z]+)$/;
 const MULTIPLIER = /^(?:[x×]\d+|\d+[x×])$/;
 const LONGEST_AMOUNT = 9;
@@ -38,7 +46,7 @@ export function quantityAt(words: Word[], start: number): Quantity | null {
     const end = index + 1;
     const hasUnit = found?.hasUnit ?? false;
     if (key === 'of' && found?.end === index) return { end, hasUnit };
-    if (next === 'percent') break;
+    if (NOT_COUNTED.has(next)) break;
     if (isNumberWithUnit(word)) {
       if (hasUnit) break;
       found = { end, hasUnit: true };
@@ -48,11 +56,13 @@ export function quantityAt(words: Word[], start: number): Quantity | null {
     } else if (isUnitWord(key) && (isCounted || next === 'of' || key === 'dozen')) {
       // In "two rolls" the container is the thing itself.
       if (!MEASURES.has(key) && !next && start === 0 && !hasUnit) break;
+      // "a pot roast", "2 bottle gourds"
+      if (senseOf(phraseKey(key, next))?.wordCount === 2) break;
       found = { end, hasUnit: true };
     } else if (key === 'x' || key === '×') {
-      if (!found && !isNumber(next)) break;
-      if (!isNumber(next)) found = { end, hasUnit: true };
-      else if (!found) return { end: end + 1, hasUnit: true };
+      if (!found) return isNumber(next) ? { end: end + 1, hasUnit: true } : null;
+      // "2 x 500g" goes on.
+      if (!/^\d/.test(next)) return { end, hasUnit: true };
     } else if (key === 'and') {
       if (!found || next !== 'a' || words[index + 2]?.key !== 'half') break;
     } else if (key === 'or' || key === 'to') {

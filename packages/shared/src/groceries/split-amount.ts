@@ -1,6 +1,6 @@
 import { quantityAt } from './quantity';
 import { isGrocery, termsOf } from './terms';
-import { wordsOf } from './words';
+import { isPlural, wordsOf } from './words';
 
 export interface NameAndAmount {
   name: string;
@@ -25,6 +25,9 @@ export function splitAmount(text: string): NameAndAmount {
   if (!first || !last || !beforeLast) return { name: text.trim(), amount: null };
 
   if (first.role === 'amount') {
+    // A bare number must count something: "2 tickets", but not "2 Main Street".
+    const isCount = terms.some(isGrocery) || words.some(isPlural) || ['1', 'one'].includes(first.last.key);
+    if (!isCount && !quantityAt(words, 0)?.hasUnit) return { name: text.trim(), amount: null };
     const amount = text.slice(first.first.start, first.last.end).replace(/\sof$/i, '').trim();
     return { name: trimMarks(text.slice(first.last.end), 'start').replace(/^\.\s+/, ''), amount };
   }

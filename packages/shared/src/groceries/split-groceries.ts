@@ -1,8 +1,9 @@
 import { isNoun, namesGrocery } from './aisle';
 import { splitStretch } from './boundaries';
+import { isLooseName } from './lexicon';
 import { STAND_INS } from './lexicon/grammar';
 import { isGrocery, termsOf, type Term } from './terms';
-import { wordsOf } from './words';
+import { isPlural, wordsOf } from './words';
 
 export interface GrocerySpan {
   text: string;
@@ -19,15 +20,29 @@ function isAfterthought(terms: Term[]): boolean {
   return !name.some(isNoun) || STAND_INS.has(name.at(-1)?.last.key ?? '');
 }
 
+/** "rice milk" beside other things, with nothing between, is rice and milk. */
+function partLooseNames(terms: Term[]): Term[] {
+  return terms.flatMap((term, index) => {
+    const isInRun = terms[index - 1]?.role === 'thing' || terms[index + 1]?.role === 'thing';
+    return isInRun && isLooseName(term.key) ? term.words.flatMap((word) => termsOf([word])) : term;
+  });
+}
+
+/** The "and" of "red and green peppers" and of "cake for Sam and Priya". */
+function joinsWithinThing(terms: Term[], index: number): boolean {
+  const [twoBack, before, after, twoOn] = [-2, -1, 1, 2].map((step) => terms[index + step]);
+  if (!before || !after) return false;
+  if (after.first.isBracketed && before.last.isBracketed) return true;
+  if (before.role === 'modifier')
+    return !twoBack || !(isNoun(twoBack) || twoBack.role === 'tail' || twoBack.role === 'determiner');
+  const isName = (term: Term): boolean => term.role === 'unknown' && !isPlural(term.last);
+  return twoBack?.key === 'for' && isName(before) && isName(after) && !(twoOn && isNoun(twoOn));
+}
+
 function stretchesOf(terms: Term[]): { terms: Term[]; opener?: Term }[] {
   const stretches: { terms: Term[]; opener?: Term }[] = [{ terms: [] }];
   terms.forEach((term, index) => {
-    // "red and green peppers" is one thing.
-    const joinsModifiers =
-      term.role === 'joiner' &&
-      terms[index - 1]?.role === 'modifier' &&
-      terms[index + 1]?.role === 'modifier';
-    const parts = term.role === 'break' || (term.role === 'joiner' && !joinsModifiers);
+    const parts = term.role === 'break' || (term.role === 'joiner' && !joinsWithinThing(terms, index));
     if (parts) stretches.push({ terms: [], opener: term });
     else stretches.at(-1)?.terms.push(term);
   });
@@ -35,15 +50,16 @@ function stretchesOf(terms: Term[]): { terms: Term[]; opener?: Term }[] {
 }
 
 function spanOf(text: string, terms: Term[]): GrocerySpan {
-  const start = terms[0]?.first.start ?? 0;
-  const wordsEnd = terms.at(-1)?.last.end ?? start;
+  const wordsStart = terms[0]?.first.start ?? 0;
+  const wordsEnd = terms.at(-1)?.last.end ?? wordsStart;
+  const start = /[($£€₹#@]/.test(text.charAt(wordsStart - 1)) ? wordsStart - 1 : wordsStart;
   const end = text[wordsEnd] === ')' ? wordsEnd + 1 : wordsEnd;
   return { text: text.slice(start, end), start, end, isKnown: namesGrocery(terms) };
 }
 
 /** Splits a run of things, with or without commas or "and", keeping every other word with its thing. */
 export function splitGroceries(text: string): GrocerySpan[] {
-  const terms = termsOf(wordsOf(text));
+  const terms = partLooseNames(termsOf(wordsOf(text)));
   const hasCommas = terms.some(
     ({ role }, index) => role === 'break' && index > 0 && index < terms.length - 1,
   );

@@ -1,5 +1,5 @@
 import { foldText } from '../text/fold';
-import { DISTINCT_PLURALS, IRREGULAR_PLURALS, SPELLINGS } from './lexicon/grammar';
+import { ABBREVIATIONS, DISTINCT_PLURALS, IRREGULAR_PLURALS, SPELLINGS } from './lexicon/grammar';
 
 export interface Word {
   /** Folded, without apostrophes, and without the hyphens and dots that stand beside a letter. */
@@ -9,11 +9,12 @@ export interface Word {
   end: number;
   /** Punctuation that parts two things. */
   isBreak: boolean;
+  isBracketed: boolean;
 }
 
 const LETTERS = String.raw`[\p{L}\p{N}\p{M}\p{So}\p{Sk}\u200d]+`;
 const WORD_OR_MARK = new RegExp(
-  String.raw`(?:\.(?=\d))?${LETTERS}(?:(?:['’‘.⁄-]|[,/](?=\d))${LETTERS})*[+#]*|[&+%]|([,;.!?\n\r•、，。])`,
+  String.raw`(?:\.(?=\d))?${LETTERS}(?:(?:['’‘.⁄-]|(?<=\d)[,/](?=\d))${LETTERS})*[+#]*|[&+%()]|([,;.!?\n\r•、，。])`,
   'gu',
 );
 const PLAIN_WORD = /^[a-z]+$/;
@@ -29,13 +30,23 @@ function keyOf(text: string): string {
 }
 
 export function wordsOf(text: string): Word[] {
-  return Array.from(text.matchAll(WORD_OR_MARK), (match) => ({
-    key: keyOf(match[0]),
-    text: match[0],
-    start: match.index,
-    end: match.index + match[0].length,
-    isBreak: match[1] !== undefined,
-  }));
+  const words: Word[] = [];
+  let isBracketed = false;
+  for (const { 0: found, 1: mark, index: start } of text.matchAll(WORD_OR_MARK)) {
+    const isBracket = found === '(' || found === ')';
+    if (isBracket || found === '\n') isBracketed = found === '(';
+    const endsAbbreviation = mark === '.' && ABBREVIATIONS.has(words.at(-1)?.key ?? '');
+    if (isBracket || endsAbbreviation || (mark && isBracketed)) continue;
+    words.push({
+      key: keyOf(found),
+      text: found,
+      start,
+      end: start + found.length,
+      isBreak: !!mark,
+      isBracketed,
+    });
+  }
+  return words;
 }
 
 /** One spelling for a word's singular and plural; not always a real word ("berri"). */

@@ -4,4 +4,5 @@ baby *: food, wipes, formula, milk, cereal, rice, oatmeal, puffs, snacks, shampo
 diaper *: cream, rash cream, bags, pail refills, genie refills
 nappy *: cream, rash cream, bags, sacks
 makers: gerber, ellas kitchen, cow and gate, beech nut, johnsons, hipp, sma, kendamil
+baby rice cereal
 `;

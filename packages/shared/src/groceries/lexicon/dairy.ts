@@ -6,7 +6,7 @@ export const DAIRY = `
 dairy, milk, buttermilk, cream, creamer, half and half, half half, butter, margarine, ghee, eggs, yogurt, skyr, kefir, quark, curd, dahi, lassi, chaas, raita, labneh, labne, ayran, laban, doogh, amasi, smetana, crema, creme fraiche, fromage frais, fromage blanc, kaymak, malai, khoya, khoa, mawa, shrikhand, eggnog, custard, pudding, mousse, trifle, flan, panna cotta, creme brulee, creme caramel, kheer, junket, syllabub, blancmange, posset, semi skimmed, milkshake, egg whites, egg yolks, egg beaters, just egg, liquid eggs, lard, suet, dripping, tallow, schmaltz, duck fat, goose fat
 * milk: whole, skim, skimmed, semi skimmed, full cream, oat, almond, soy, soya, cashew, rice, hemp, pea, macadamia, hazelnut, flax, nut, goat, goats, cows, sheeps, buffalo, chocolate, strawberry, banana, vanilla, toned, a2, barista, plant, lactaid, blue top, green top, red top
 * cream: sour, soured, heavy, whipping, whipped, double, single, clotted, thickened, pouring, squirty, table, cooking, light, chantilly, fresh, oat
-* butter: garlic, herb, spreadable, cultured, clarified, brandy, plant, stick
+* butter: garlic, herb, spreadable, cultured, clarified, brandy, plant
 * eggs: quail, duck, goose, hen, hens, century, hard boiled
 * yogurt: greek, coconut, soy, oat, goat, drinking, drinkable, pot set, icelandic, fruit
 * pudding: rice, tapioca, chia, bread, bread and butter
@@ -20,5 +20,5 @@ buffalo mozzarella, vintage cheddar
 babybel, boursin, philadelphia, philly, laughing cow, dairylea, velveeta, kraft singles, cheez whiz, cathedral city, lurpak, country crock, utterly butterly, i cant believe its not butter, earth balance, nuttelex, western star, yakult, actimel, activia, gogurt, danimals, petits filous, frubes, muller corner, muller light, oikos, chobani, yoplait, fage, siggis, noosa, oatly, lactaid, fairlife, coffee mate, reddi wip, elmlea, cravendale, snack pack
 makers: kerrygold, land o lakes, tillamook, sargento, cabot, amul, mother dairy, nandini, danone, dannon, muller, alpro, califia, stonyfield, yeo valley, arla, bega, devondale, avonmore, egglands best, vital farms, violife, daiya, almond breeze, international delight
 skim, flora spread, almond milk yogurt, coconut milk yogurt, whole milk yogurt
-oleo, milk shake, egg nog, quark cheese, coffee cream, soybean milk, kumis, creme anglaise, protein yogurt, bleu, string cheese sticks, raw milk cheese, yolks, cold foam
+oleo, milk shake, egg nog, quark cheese, soybean milk, kumis, creme anglaise, protein yogurt, bleu, string cheese sticks, raw milk cheese, yolks, cold foam
 `;

@@ -1,6 +1,6 @@
 import type { Aisle } from '../../schemas/aisle.schema';
+import { setOf } from './word-set';
 
-const setOf = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
 const mapOf = (pairs: string): Map<string, string> =>
   new Map(Array.from(setOf(pairs), (pair) => pair.split('=') as [string, string]));
 
@@ -78,6 +78,8 @@ aged, free, style, flavor, aa, aaa, 9v, led, spf, super, ultra, tiny, round, squ
 /** Each ties the noun before it to the noun after it: "chocolate covered almonds". */
 export const LINKING_MODIFIERS = setOf(`
 flavored flavor scented covered coated infused filled crusted dipped glazed wrapped based style free`);
+
+export const ABBREVIATIONS = setOf('dr st mr mrs lb lbs oz fl doz pkg qt approx');
 
 /** Written forms of one word. */
 export const SPELLINGS = mapOf(`

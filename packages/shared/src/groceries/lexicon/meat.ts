@@ -19,4 +19,5 @@ ${SAUSAGES}
 makers: oscar mayer, jimmy dean, johnsonville, perdue, butterball, hillshire farm, hebrew national, smithfield, applegate, aidells, jennie o, clonakilty
 ground chuck, beef chuck
 meat loaf, fowl, spatchcock, duckling, guinea hen, porkchop, tournedos, gigot, scallopini, pigs feet, bone marrow, beef tongue, ox tongue, veal roast, swiss steak, pepper steak, wiener schnitzel, chicken cordon bleu, chicken parmigiana, chicken parma, sauerbraten, pemmican, kishke, faggots, hamburger meat, taco meat, burger meat, hamburger patties, steak tips, chicken hearts
+curry cut, goat curry cut, chicken curry cut, mutton curry cut
 `;

@@ -38,7 +38,7 @@ sausages, burgers, mince, meatballs, hot dogs, franks, kebabs, kofta, schnitzel,
 stock, bouillon, gravy, soup, stew, curry, pie, casserole, dumplings, gyoza, potstickers, wontons, spring rolls
 samosas, nuggets, burritos, tacos, enchiladas, fajitas, empanadas, tamales, lasagna, lasagne, biryani, korma, ramen
 stir fry, fried rice, chow mein, shawarma, katsu, tempura, salami, bologna, pastrami, chorizo, sandwich, steak
-chowder, goulash, vindaloo, jalfrezi, tikka masala, pad thai, gumbo, paella, pasty, sliders, roast`;
+keema, chowder, goulash, vindaloo, jalfrezi, tikka masala, pad thai, gumbo, paella, pasty, sliders, roast`;
 
 const FILLINGS = `
 cheese, pepperoni, margherita, tomato, spinach, mushroom, ricotta, garlic, onion, potato, sweet potato, pumpkin
@@ -47,7 +47,7 @@ red pepper, roasted red pepper, herb, rosemary, basil, beet, beetroot, sesame, t
 
 const FILLED_THINGS = `
 pizza, ravioli, tortellini, gnocchi, soup, bisque, quiche, risotto, hummus, dip, focaccia, pierogi, relish, fritters
-burgers, burritos, pasty, pakora, paratha, aioli, powder`;
+burgers, burritos, pasty, pakora, paratha, aioli, powder, baby food`;
 
 const SCENTS =
   'lavender, lemon, coconut, aloe, aloe vera, vanilla, rose, mint, charcoal, tea tree oil, citrus';
@@ -58,6 +58,7 @@ export const KIND_PAIRINGS: Pairing[] = [
   [FRUITS, FRUIT_THINGS],
   [MEATS, MEAT_THINGS],
   ['spring mix, mesclun, frisee', 'lettuce, salad'],
+  ['salmon, tuna, chicken, beef, lamb, duck', 'cat treats, dog treats, dog chews, kibble'],
   [CHEESES, 'cheese'],
   [PASTA_SHAPES, 'pasta'],
   [FISH, 'fish, steak'],
@@ -89,7 +90,10 @@ export const BRAND_PAIRINGS: Pairing[] = [
     'tide, persil, ariel, omo, daz, surf excel, woolite, downy, lenor, cascade, dawn, palmolive, vim',
     'detergent, laundry detergent, dish soap, soap, softener, washing powder, dishwasher pods, dishwasher tablets',
   ],
-  ['clorox, lysol, dettol, domestos, swiffer', 'bleach, wipes, disinfectant, soap, dusters, mop'],
+  [
+    'clorox, lysol, dettol, domestos, swiffer',
+    'bleach, wipes, disinfectant, soap, hand wash, hand soap, dusters, mop',
+  ],
   ['bounty, charmin, andrex, cottonelle, kleenex', 'paper towels, toilet paper, toilet roll, tissues, wipes'],
   ['febreze, glade, air wick', 'air freshener, candles'],
   ['colgate, crest, sensodyne, aquafresh, listerine', 'toothpaste, toothbrush, mouthwash, floss'],
@@ -111,7 +115,7 @@ export const BRAND_PAIRINGS: Pairing[] = [
   ],
   ['lays, doritos, tostitos, ruffles, pringles, tayto', 'chips, potato chips, tortilla chips, crisps'],
   ['jif, skippy', 'peanut butter'],
-  ['eggo', 'waffles, pancakes'],
+  ['eggos', 'waffles, pancakes'],
   ['ben and jerrys, haagen dazs, halo top, magnum', 'ice cream'],
   ['nescafe, nespresso', 'coffee, coffee pods'],
   ['pg tips', 'tea, tea bags'],
@@ -120,6 +124,15 @@ export const BRAND_PAIRINGS: Pairing[] = [
     'vodka, rum, whisky, gin',
   ],
   [BEER_BRANDS, 'beer, lager, stout'],
-  [CEREAL_BRANDS, 'cereal'],
+  [`${CEREAL_BRANDS}, nutri grain`, 'cereal'],
   ['vicks', 'vaporub, vapor rub'],
 ];
+
+/** Names of two staples, which in a run are more often two things: "rice milk eggs". */
+export const LOOSE_NAMES = `
+rice milk, rice flour, rice cereal, rice crackers, rice wine, rice pudding, cheese bread, cheese rolls, cheese crackers
+butter chicken, butter lettuce, butter cookies, butter beans, garlic butter, garlic oil, bread pudding, water crackers
+tea biscuits, tea bread, sugar cookies, pasta salad, chicken salt, onion salt, beer nuts, beef bacon, turkey ham
+pizza cheese, salad tomatoes, salad potatoes, salad onions, salad cucumber, beef tomatoes, fruit yogurt, jam sugar
+honey beans, coffee syrup, cream crackers, cream biscuits, corn oil, corn bread, ham steak, olive bread, soda crackers
+`;

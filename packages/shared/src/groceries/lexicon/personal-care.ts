@@ -16,4 +16,5 @@ tampons, pads, sanitary pads, sanitary towels, sanitary napkins, maxi pads, peri
 colgate, crest, sensodyne, aquafresh, listerine, dove, nivea, cerave, cetaphil, aveeno, neutrogena, olay, eucerin, pantene, head and shoulders, herbal essences, tresemme, old spice, rexona, lynx, irish spring, purell, nair, veet, radox, lifebuoy
 makers: gillette, schick, oral b, loreal, garnier, maybelline, burts bees, dr bronners, coppertone, banana boat, himalaya, dabur, patanjali, softsoap, carex
 talcum, emollient, depilatory, kohl, nail enamel, tooth powder, face pack, body powder, foot powder, lip oil, beard wash, sun spray
+coconut hair oil, amla oil
 `;

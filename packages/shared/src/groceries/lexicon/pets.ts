@@ -5,4 +5,5 @@ dog *: treats, biscuits, chews, bones, toy, shampoo
 cat *: treats, biscuits, litter, toy, milk, sand
 flea *: treatment, collar, drops, spray, medicine, and tick treatment
 makers: blue buffalo, royal canin, hills science diet, science diet
+* bedding: hamster, rabbit, pet, guinea pig
 `;

@@ -25,7 +25,7 @@ russets, yukon golds, jersey royals, maris pipers
 * peppers: bell, red, green, yellow, orange, sweet, hot, chili, jalapeno, serrano, poblano, habanero, anaheim, shishito, banana, padron, romano, fresno, ghost, scotch bonnet, cubanelle, hatch, mixed, pointed
 peppers, capsicum, chili, jalapeno, serrano, poblano, habanero, shishito, scotch bonnet, birds eye chili, hatch chili, finger chili, rocoto, aji amarillo, carolina reaper, tatashe, pimiento
 lettuce, romaine, iceberg, cos, little gem, spinach, kale, chard, swiss chard, rainbow chard, silverbeet, arugula, rocket, roquette, watercress, cress, endive, escarole, frisee, radicchio, chicory, witlof, mesclun, mache, mizuna, tatsoi, komatsuna, sorrel, purslane, callaloo, collards, cavolo nero, rapini, broccoli rabe, broccoli, broccolini, tenderstem, broccoflower, romanesco, cauliflower, cauli, cabbage, wombok, sprouts, brussels sprouts, brussel sprouts, bok choy, pak choi, choy sum, yu choy, gai lan, kai lan, ong choy, kangkong, morning glory, microgreens, spring mix, alfalfa, wheatgrass, nettles, dandelion, moringa, malunggay, ugu, ewedu, bitter leaf, waterleaf, sukuma wiki, molokhia, lollo rosso, radish greens, slaw mix, coleslaw mix, broccoli slaw, salad kit, salad mix, salad leaves, stir fry mix, stir fry vegetables, stir fry veg, mixed leaves
-* lettuce: romaine, iceberg, cos, butter, bibb, boston, butterhead, leaf, gem, little gem, lambs, oak leaf
+* lettuce: mixed greens, romaine, iceberg, cos, butter, bibb, boston, butterhead, leaf, gem, little gem, lambs, oak leaf
 * greens: collard, mustard, turnip, beet, dandelion, salad, spring, leafy, mixed, field, power, baby, micro
 * cabbage: napa, savoy, sweetheart, hispi
 * broccoli: tenderstem, sprouting
@@ -42,6 +42,5 @@ basil, cilantro, coriander, parsley, mint, dill, chives, rosemary, thyme, sage, 
 * leaves: curry, lime, kaffir lime, methi, fenugreek, coriander, betel, pandan, mint, basil, spinach, beet
 aloo, pyaz, tamatar, bhindi, baingan, gobi, gobhi, palak, methi, lauki, dudhi, karela, tinda, tindora, turai, parwal, arbi, gajar, matar, adrak, lehsun, dhania, dhaniya, pudina, kadi patta, hari mirch, shimla mirch, nimbu, kheera, kaddu, suran, amla, chikoo, jamun, sitaphal, anar, kela, saag, sarson, ladies finger
 tofu, tempeh, seitan, bean curd, yuba, tofu puffs, natto, wonton wrappers, dumpling wrappers, egg roll wrappers, gyoza wrappers
-
 dill weed, gingerroot, lemon zest, orange zest, nasturtium, sassafras, comfrey, dasheen, cushaw, haricot vert, sugar beet, citrus fruit, ugli fruit, avocado pear, damson plum, pitahaya, sweetsop, canistel, quandong, pulasan, morello, shaddock, macoun, winesap, cobnuts, broccoli raab, savoy, oyster plant, baby carrots, snack peppers, soup greens, coconut meat, cos hearts, ginger root, sprouted beans
 `;

@@ -1,4 +1,4 @@
-const setOf = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
+import { setOf } from './word-set';
 
 export const NUMBER_WORDS = setOf(`
 one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen
@@ -21,3 +21,6 @@ rasher roll sachet sack scoop sheet slab sleeve slice sprig stalk stick tin tray
 export const PACK_SIZES = setOf(
   'big large small little medium giant jumbo huge more extra whole about another',
 );
+
+/** A number before one of these is no amount. */
+export const NOT_COUNTED = setOf('percent am pm oclock');

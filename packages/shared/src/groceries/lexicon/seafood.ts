@@ -16,5 +16,5 @@ shrimp, prawns, scampi, langoustines, lobster, lobster tails, crab, crab meat, c
 * sole: dover, lemon
 * scallops: sea, bay, king
 sea bream, arctic char, salt cod, rock lobster, salmon burgers
-scrod, porgy, pickerel, crappie, finnan haddie, limpets, brisling, elvers, fugu, sand dab, lobster thermidor, oysters rockefeller, rawas, katla, surimi sticks, seafood sticks
+scrod, porgy, pickerel, crappie, finnan haddie, limpets, brisling, elvers, fugu, sand dab, lobster thermidor, oysters rockefeller, katla, surimi sticks, seafood sticks
 `;

@@ -1,4 +1,5 @@
 import type { Aisle } from '../../schemas/aisle.schema';
+import { setOf } from './word-set';
 
 interface AisleShift {
   cueWords: string[];
@@ -37,12 +38,11 @@ export const AISLE_SHIFTS: AisleShift[] = [
 ];
 
 /** After a grocery, these make it a chore: "get the chicken out", "get the carpet cleaner fixed". */
-export const ERRAND_WORDS = new Set(
-  `out off up down back away ready done made fixed changed checked cleaned repaired serviced started going
-  sorted replaced installed tested into onto`.split(/\s+/),
-);
+export const ERRAND_WORDS =
+  setOf(`out off up down back away ready done made fixed changed checked cleaned repaired serviced started going
+  sorted replaced installed tested into onto`);
 
 /** What is fetched from these is a person, even one called Olive or Rosemary. */
-export const PLACES_OF_PEOPLE = new Set(
-  'school preschool daycare nursery kindergarten practice training camp airport class lesson'.split(' '),
+export const PLACES_OF_PEOPLE = setOf(
+  'school preschool daycare nursery kindergarten practice training camp airport class lesson',
 );

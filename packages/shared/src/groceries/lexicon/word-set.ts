@@ -1,0 +1,3 @@
+export function setOf(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
