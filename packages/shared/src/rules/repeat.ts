@@ -23,7 +23,7 @@ const fromWallMs = (wall: number, zone: string): number => fromWall(toWall(wall,
 const toStamp = (wall: number): string => new Date(wall).toISOString().replace(/[-:]|\.\d+/g, '');
 
 /** RRULE skips a month that lacks the 30th; people mean that month's last day. */
-function shortMonthParts(parts: ReturnType<typeof repeatParts>, start: Date): Record<string, string> {
+export function shortMonthParts(parts: ReturnType<typeof repeatParts>, start: Date): Record<string, string> {
   const { FREQ, BYDAY, BYSETPOS, BYHOUR, BYMONTH, BYMONTHDAY } = parts;
   const day = Number(BYMONTHDAY ?? start.getUTCDate());
   const isByDate = (FREQ === 'MONTHLY' || FREQ === 'YEARLY') && !(BYDAY ?? BYSETPOS ?? BYHOUR);
