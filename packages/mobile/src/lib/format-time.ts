@@ -38,3 +38,6 @@ export function formatNearDay(day: string, today: string): string {
   const named = ['Yesterday', 'Today', 'Tomorrow'][ahead + 1];
   return named ?? (ahead > 0 && ahead < 7 ? format('weekday', Date.parse(day)) : formatDate(day, today));
 }
+
+/** "Thu" */
+export const formatWeekday = (day: string): string => format('weekday', Date.parse(day));
