@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
-import express from 'express';
+import express, { type Request, type RequestHandler } from 'express';
 
 // Built from Google's reference and its documented errors. It has never been compared with the real service.
 
@@ -10,6 +10,12 @@ const OCCURRENCES = 3;
 const DAY_MS = 86_400_000;
 const NOT_WITH_SYNC_TOKEN = ['timeMin', 'timeMax', 'updatedMin', 'orderBy', 'q', 'iCalUID'];
 
+type Time = { date?: string; dateTime?: string; timeZone?: string };
+type Fields = { start?: Time; end?: Time; recurrence?: string[]; [name: string]: unknown };
+type Event = Fields & { id: string; start: Time; end: Time };
+type Query = Record<string, string | undefined>;
+type Call = Request<{ calendarId: string; id: string }, unknown, Event, Query>;
+
 class Failure {
   constructor(
     readonly code: number,
@@ -17,11 +23,11 @@ class Failure {
   ) {}
 }
 
-const instantOf = (time) => Date.parse(time.date ?? time.dateTime);
-const withoutNulls = (fields) =>
+const instantOf = (time: Time) => Date.parse(time.date ?? time.dateTime ?? '');
+const withoutNulls = (fields: Time = {}): Time =>
   Object.fromEntries(Object.entries(fields).filter(([, value]) => value !== null));
 
-function checkTimes({ start, end, recurrence }) {
+function checkTimes({ start, end, recurrence }: Event) {
   const hasOneForm = [start, end].every((time) => time && !time.date !== !time.dateTime);
   if (!hasOneForm || !start.date !== !end.date) throw new Failure(400, 'invalid');
   if (instantOf(end) < instantOf(start) + (start.date ? 1 : 0)) throw new Failure(400, 'timeRangeEmpty');
@@ -29,20 +35,21 @@ function checkTimes({ start, end, recurrence }) {
 }
 
 /** Every series is given as a few events a week apart: the client never reads their times against its rule. */
-function singleEvents({ recurrence, ...event }) {
+function singleEvents({ recurrence, ...event }: Event): Event[] {
   if (!recurrence?.length) return [event];
   return Array.from({ length: OCCURRENCES }, (_, week) => {
-    const shift = (time) => {
+    const shift = (time: Time): Time => {
       const moved = new Date(instantOf(time) + week * 7 * DAY_MS).toISOString();
       return time.date ? { date: moved.slice(0, 10) } : { ...time, dateTime: moved };
     };
     const [start, end] = [shift(event.start), shift(event.end)];
-    const id = `${event.id}_${(start.date ?? start.dateTime).replace(/[-:]|\.\d+/g, '')}`;
+    const id = `${event.id}_${(start.date ?? start.dateTime ?? '').replace(/[-:]|\.\d+/g, '')}`;
     return { ...event, id, recurringEventId: event.id, start, end };
   });
 }
 
-const asAnswered = (event) => (event.status === 'cancelled' ? { id: event.id, status: 'cancelled' } : event);
+const asAnswered = (event: Event) =>
+  event.status === 'cancelled' ? { id: event.id, status: 'cancelled' } : event;
 
 /** One Google account. Tests call these methods as its user would act in Google's own app. */
 export class GoogleAccount {
@@ -58,7 +65,9 @@ export class GoogleAccount {
   readonly calls: string[] = [];
   /** Reports differ on whether an update brings a deleted event back. */
   revivesDeleted = true;
-  private readonly stored = new Map(this.calendars.map(({ id }) => [id, new Map()]));
+  private readonly stored = new Map(
+    this.calendars.map(({ id }) => [id, new Map<string, { event: Event; version: number }>()]),
+  );
   private readonly mishaps: { method: string; failure: Failure; isApplied: boolean }[] = [];
   private version = 0;
   private oldestSyncToken = 0;
@@ -90,7 +99,10 @@ export class GoogleAccount {
       .filter(({ status }) => status !== 'cancelled');
   }
 
-  insert({ id = randomUUID().replaceAll('-', '').slice(0, 26), ...fields }, calendarId = this.primary) {
+  insert(
+    { id = randomUUID().replaceAll('-', '').slice(0, 26), ...fields }: Fields & { id?: string },
+    calendarId = this.primary,
+  ) {
     if (!/^[a-v\d]{5,1024}$/.test(id)) throw new Failure(400, 'invalid');
     if (this.eventsOf(calendarId).has(id)) throw new Failure(409, 'duplicate');
     const times = { start: withoutNulls(fields.start), end: withoutNulls(fields.end) };
@@ -103,10 +115,10 @@ export class GoogleAccount {
     return event;
   }
 
-  patch(id: string, fields, calendarId = this.primary) {
+  patch(id: string, fields: Fields, calendarId = this.primary) {
     const event = this.get(id, calendarId);
     if (event.status === 'cancelled' && !this.revivesDeleted) throw new Failure(403, 'forbidden');
-    const merged = (name) => withoutNulls({ ...event[name], ...fields[name] });
+    const merged = (name: 'start' | 'end') => withoutNulls({ ...event[name], ...fields[name] });
     return this.store(calendarId, { ...event, ...fields, start: merged('start'), end: merged('end') });
   }
 
@@ -116,13 +128,13 @@ export class GoogleAccount {
     this.store(calendarId, { ...event, status: 'cancelled' });
   }
 
-  list(calendarId: string, query) {
-    const { syncToken, timeMin, timeMax } = query;
+  list(calendarId: string, query: Query) {
+    const { syncToken, timeMin = '', timeMax = '' } = query;
     if (syncToken && (NOT_WITH_SYNC_TOKEN.some((name) => query[name]) || query.showDeleted === 'false')) {
       throw new Failure(400, 'invalid');
     }
     if (syncToken && Number(syncToken) < this.oldestSyncToken) throw new Failure(410, 'fullSyncRequired');
-    const isWanted = ({ status, start, end }) =>
+    const isWanted = ({ status, start, end }: Event) =>
       syncToken ||
       (status !== 'cancelled' &&
         instantOf(end) > Date.parse(timeMin) &&
@@ -148,7 +160,7 @@ export class GoogleAccount {
     return events;
   }
 
-  private store(calendarId: string, fields) {
+  private store(calendarId: string, fields: Event): Event {
     checkTimes(fields);
     const event = { ...fields, updated: new Date(this.now()).toISOString() };
     this.eventsOf(calendarId).set(event.id, { event, version: ++this.version });
@@ -171,29 +183,34 @@ export type GoogleStandIn = Awaited<ReturnType<typeof startGoogleStandIn>>;
 /** Google's Calendar API on a loopback port. Give its `url` to the server as GOOGLE_API_URL. */
 export async function startGoogleStandIn() {
   const accounts: GoogleAccount[] = [];
-  const route = (work: (account: GoogleAccount, request) => unknown) => (request, response) => {
-    try {
-      const account = accounts.find(({ tokens }) =>
-        tokens.has(request.headers.authorization?.replace('Bearer ', '')),
-      );
-      if (!account) throw new Failure(401, 'authError');
-      const result = account.answer(request.method, () => work(account, request));
-      if (result) response.json(result);
-      else response.status(204).end();
-    } catch (error) {
-      if (!(error instanceof Failure)) throw error;
-      const { code, reason } = error;
-      response
-        .status(code)
-        .json({ error: { code, message: reason, errors: [{ domain: 'global', reason }] } });
-    }
-  };
-  const writable = ({ calendars }: GoogleAccount, { query }) =>
+  const route =
+    (
+      work: (account: GoogleAccount, request: Call) => unknown,
+    ): RequestHandler<Call['params'], unknown, Event, Query> =>
+    (request, response) => {
+      try {
+        const account = accounts.find(({ tokens }) =>
+          tokens.has(request.headers.authorization?.replace('Bearer ', '') ?? ''),
+        );
+        if (!account) throw new Failure(401, 'authError');
+        const result = account.answer(request.method, () => work(account, request));
+        if (result) response.json(result);
+        else response.status(204).end();
+      } catch (error) {
+        if (!(error instanceof Failure)) throw error;
+        const { code, reason } = error;
+        response
+          .status(code)
+          .json({ error: { code, message: reason, errors: [{ domain: 'global', reason }] } });
+      }
+    };
+  const writable = ({ calendars }: GoogleAccount, { query }: Call) =>
     pageOf(
       calendars.filter(({ accessRole }) => query.minAccessRole !== 'writer' || accessRole !== 'reader'),
       query.pageToken,
     );
-  const [events, event] = ['', '/:id'].map((tail) => `/calendar/v3/calendars/:calendarId/events${tail}`);
+  const events = '/calendar/v3/calendars/:calendarId/events';
+  const event = `${events}/:id`;
   const server = express()
     .use(express.json())
     .get('/calendar/v3/users/me/calendarList', route(writable))
