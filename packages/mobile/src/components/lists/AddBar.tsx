@@ -5,13 +5,16 @@ import { Mic } from '@/components/common/Mic';
 import { ErrorLine } from '@/components/ui/ErrorLine';
 import { Input } from '@/components/ui/Input';
 import { useEntryDraft } from '@/hooks/lists/useEntryDraft';
+import { useSpokenEntries } from '@/hooks/lists/useSpokenEntries';
 import { submitOnEnter } from '@/lib/enter-key';
 import { size, space } from '@/theme/scale';
+import { SpokenEntries } from './SpokenEntries';
 import { Suggestions } from './Suggestions';
 
 /** The field and the mic at the foot of a list. */
 export function AddBar({ list }: { list: List }): ReactElement {
   const { text, error, setText, add } = useEntryDraft(list);
+  const spoken = useSpokenEntries(list);
   const input = useRef<TextInput>(null);
   // Suggestions go with the keyboard, not on blur: a tap on one of them blurs the field in a browser.
   const [isTyping, setTyping] = useState(false);
@@ -23,6 +26,7 @@ export function AddBar({ list }: { list: List }): ReactElement {
     add(texts);
     input.current?.focus();
   };
+  if (spoken.isListening) return <SpokenEntries list={list} spoken={spoken} />;
   const label = `Add to ${list.name}`;
   return (
     <>
@@ -43,7 +47,11 @@ export function AddBar({ list }: { list: List }): ReactElement {
           {...submitOnEnter(() => add(), text)}
           style={styles.input}
         />
-        <Mic label="Add" icon="arrow-up" size="field" onPress={() => addAndCarryOn()} />
+        {text.trim() ? (
+          <Mic label="Add" icon="arrow-up" size="field" onPress={() => addAndCarryOn()} />
+        ) : (
+          <Mic label="Add by voice" size="field" onPress={spoken.start} />
+        )}
       </View>
     </>
   );

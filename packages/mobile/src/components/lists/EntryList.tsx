@@ -1,14 +1,16 @@
 import type { List } from '@organizer/shared';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Animated, StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/common/Blank';
 import { GroupHeading } from '@/components/common/GroupHeading';
 import { linesOf, type Line } from '@/hooks/lists/lines';
 import type { ArrangedList } from '@/hooks/lists/useArrangement';
 import { useReveal } from '@/hooks/lists/useReveal';
+import { useRowDrag } from '@/hooks/lists/useRowDrag';
 import { size, space } from '@/theme/scale';
 import { BasketHeading, Finish } from './Basket';
+import { DragHandle } from './DragHandle';
 import { EntryRow } from './EntryRow';
 import { KINDS } from './kinds';
 
@@ -27,14 +29,20 @@ interface EntryListProps extends Pick<ArrangedList, 'arrangement' | 'toggleBaske
 export const EntryList = memo(function EntryList(props: EntryListProps): ReactElement {
   const { list, arrangement, toggleBasket, isEditing, onOptions } = props;
   const listRef = useRef<FlashListRef<Line>>(null);
-  const lines = useMemo(() => linesOf(arrangement), [arrangement]);
+  const { drag, dragger } = useRowDrag(listRef);
+  const lines = useMemo(() => linesOf(arrangement, drag), [arrangement, drag]);
+  const lifted = drag && lines[drag.to];
   useReveal(listRef, lines);
 
   const renderLine = useCallback(
     ({ item: line }: { item: Line }): ReactElement => {
       switch (line.type) {
         case 'entry':
-          return <EntryRow line={line} list={list} isEditing={isEditing} onOptions={onOptions} />;
+          return (
+            <EntryRow line={line} list={list} isEditing={isEditing} onOptions={onOptions}>
+              {isEditing && line.drag && <DragHandle line={line} dragger={dragger} />}
+            </EntryRow>
+          );
         case 'heading':
           return <GroupHeading title={line.title} />;
         case 'finish':
@@ -43,7 +51,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
           return <BasketHeading list={list} arrangement={arrangement} toggleBasket={toggleBasket} />;
       }
     },
-    [list, arrangement, toggleBasket, isEditing, onOptions],
+    [list, arrangement, toggleBasket, isEditing, onOptions, dragger],
   );
 
   if (lines.length === 0) {
@@ -55,20 +63,32 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
     );
   }
   return (
-    <FlashList
-      ref={listRef}
-      data={lines}
-      renderItem={renderLine}
-      keyExtractor={keyOf}
-      getItemType={typeOf}
-      maintainVisibleContentPosition={NO_CORRECTION}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      contentContainerStyle={list.kind === 'grocery' ? styles.content : styles.contentWithoutHeadings}
-    />
+    <View style={styles.window}>
+      <FlashList
+        ref={listRef}
+        data={lines}
+        renderItem={renderLine}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        maintainVisibleContentPosition={NO_CORRECTION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        contentContainerStyle={list.kind === 'grocery' ? styles.content : styles.contentWithoutHeadings}
+      />
+      {lifted?.type === 'entry' && (
+        <Animated.View aria-hidden style={[styles.lifted, { transform: [{ translateY: dragger.top }] }]}>
+          {renderLine({ item: { ...lifted, card: [lifted.placed], place: 0, drag: 'movable' } })}
+        </Animated.View>
+      )}
+    </View>
   );
 });
 
 // The last row can be scrolled clear of a notice.
 const content = { paddingHorizontal: space.gutter, paddingBottom: size.row + space.lg };
-const styles = StyleSheet.create({ content, contentWithoutHeadings: { ...content, paddingTop: space.lg } });
+const styles = StyleSheet.create({
+  window: { flex: 1, overflow: 'hidden' },
+  lifted: { position: 'absolute', left: space.md, right: space.md, pointerEvents: 'none' },
+  content,
+  contentWithoutHeadings: { ...content, paddingTop: space.lg },
+});

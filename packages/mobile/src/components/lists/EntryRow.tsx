@@ -1,12 +1,14 @@
-import type { List } from '@organizer/shared';
+import type { Entry, List, Member } from '@organizer/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Avatar } from '@/components/sharing/Avatar';
 import { CardRow } from '@/components/ui/CardRow';
 import { Icon } from '@/components/ui/Icon';
 import { Tap, type TapProps } from '@/components/ui/Tap';
 import type { EntryLine } from '@/hooks/lists/lines';
 import { putBack, toggleEntry } from '@/hooks/mutations/entry-actions';
 import { useEntry } from '@/hooks/queries/useLists';
+import { useProfile } from '@/hooks/queries/useProfile';
 import { size, space } from '@/theme/scale';
 import { EntryWords } from './EntryWords';
 
@@ -27,14 +29,30 @@ export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRo
   const current = useEntry(placed.id);
   const entry = current ?? placed;
   const isRemoved = current?.deletedAt !== null;
-  const isReworded = entry.text !== placed.text;
-  const showsAmount = list.kind === 'grocery';
+  const { id: userId } = useProfile();
+  // Someone else's new wording is drawn on one line over the old, which goes on holding the row's height.
+  const hasChanged = entry.text !== placed.text || entry.addedBy !== placed.addedBy;
+  const adderOf = ({ addedBy }: Entry): Member | undefined =>
+    addedBy === userId ? undefined : list.members.find((member) => member.userId === addedBy);
+  const content = (shown: Entry, numberOfLines?: number): ReactElement => (
+    <>
+      <EntryWords
+        text={shown.text}
+        showsAmount={list.kind === 'grocery'}
+        isStruck={entry.checked || isRemoved}
+        numberOfLines={numberOfLines}
+      />
+      {shown.addedBy !== userId && <Avatar name={adderOf(shown)?.displayName ?? ''} />}
+    </>
+  );
+  const adder = adderOf(entry)?.displayName;
   const openOptions = (): void => onOptions(entry.id);
 
   const ticking: TapProps = {
     role: 'checkbox',
     'aria-label': entry.text,
     'aria-checked': entry.checked,
+    accessibilityHint: adder && `Added by ${adder}`,
     onPress: () => toggleEntry(entry),
     onLongPress: openOptions,
     accessibilityActions: [{ name: 'longpress', label: 'Edit' }],
@@ -47,7 +65,11 @@ export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRo
   };
   const mark = isRemoved ? 'remove' : entry.checked ? 'checkmark-circle' : 'ellipse-outline';
   return (
-    <CardRow isFirst={place === 0} isLast={place === card.length - 1} style={styles.card}>
+    <CardRow
+      isFirst={place === 0}
+      isLast={place === card.length - 1}
+      style={[styles.card, line.drag === 'lifted' && styles.unseen]}
+    >
       <Tap {...(isRemoved ? removed : isEditing ? editing : ticking)} style={styles.row}>
         <View style={styles.slot}>
           {isEditing && !isRemoved ? (
@@ -57,19 +79,10 @@ export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRo
           )}
         </View>
         <View style={styles.words}>
-          <View aria-hidden={isReworded} style={isReworded && styles.unseen}>
-            <EntryWords text={placed.text} showsAmount={showsAmount} isStruck={entry.checked || isRemoved} />
+          <View aria-hidden={hasChanged} style={[styles.content, hasChanged && styles.unseen]}>
+            {content(placed)}
           </View>
-          {isReworded && (
-            <View style={[StyleSheet.absoluteFill, styles.newWords]}>
-              <EntryWords
-                text={entry.text}
-                showsAmount={showsAmount}
-                isStruck={entry.checked || isRemoved}
-                numberOfLines={1}
-              />
-            </View>
-          )}
+          {hasChanged && <View style={[StyleSheet.absoluteFill, styles.content]}>{content(entry, 1)}</View>}
         </View>
       </Tap>
       {children}
@@ -91,5 +104,5 @@ const styles = StyleSheet.create({
   slot: { width: MARK_SIZE, alignItems: 'center' },
   words: { flex: 1 },
   unseen: { opacity: 0 },
-  newWords: { justifyContent: 'center' },
+  content: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

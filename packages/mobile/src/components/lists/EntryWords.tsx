@@ -23,7 +23,7 @@ export function EntryWords({
       variant="entry"
       color={isStruck ? 'thirdText' : 'text'}
       numberOfLines={numberOfLines}
-      style={isStruck && styles.struck}
+      style={[styles.words, isStruck && styles.struck]}
     >
       {amount === null ? name : capitalized(name)}
       {amount !== null && <Text variant="detail" color="thirdText">{`  ${amount}`}</Text>}
@@ -31,4 +31,4 @@ export function EntryWords({
   );
 }
 
-const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({ words: { flex: 1 }, struck: { textDecorationLine: 'line-through' } });

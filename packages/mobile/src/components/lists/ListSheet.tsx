@@ -2,7 +2,13 @@ import { listFieldsSchema, type List } from '@organizer/shared';
 import { useState, type ReactElement } from 'react';
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
-import { clearTicked, deleteList, renameList, sendSpeechTo } from '@/hooks/mutations/list-actions';
+import {
+  clearTicked,
+  deleteList,
+  renameList,
+  sendAsText,
+  sendSpeechTo,
+} from '@/hooks/mutations/list-actions';
 import { useEntryCounts, useSpeechListId } from '@/hooks/queries/useLists';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { goBack } from '@/lib/navigation';
@@ -42,12 +48,20 @@ export function ListSheet({ list, onEditEntries, onClose }: ListSheetProps): Rea
       {open + ticked > 0 && (
         <Choice
           icon="create-outline"
-          label="Edit entries"
+          label={list.kind === 'grocery' ? 'Edit entries' : 'Edit or reorder entries'}
           detail="Or hold a row"
           onPress={closing(onEditEntries)}
         />
       )}
       {ticked > 0 && <Choice icon="checkmark-done" label="Clear ticked" onPress={closing(clearTicked)} />}
+      {open > 0 && (
+        // iOS shows no share sheet over one that is closing, so this one waits.
+        <Choice
+          icon="chatbubble-outline"
+          label="Send as text"
+          onPress={() => sendAsText(list).then(onClose)}
+        />
+      )}
       {list.kind === 'grocery' && (
         <Choice icon="storefront-outline" label="Aisle order" onPress={() => setPage('aisles')} />
       )}

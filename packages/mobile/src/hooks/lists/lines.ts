@@ -1,5 +1,13 @@
 import { AISLE_LABELS, type Entry } from '@organizer/shared';
 import type { Arrangement } from '@/stores/lists/arrangement';
+import { moved } from '@/stores/lists/order';
+
+/** The dragged card is the first on the screen, so its places are also the indexes of its lines. */
+export interface Drag {
+  card: Entry[];
+  from: number;
+  to: number;
+}
 
 export interface EntryLine {
   type: 'entry';
@@ -9,6 +17,8 @@ export interface EntryLine {
   /** The entries of the row's card, and its place among them. */
   card: Entry[];
   place: number;
+  /** 'lifted' while it is being dragged. */
+  drag?: 'movable' | 'lifted';
 }
 
 /** One line of the screen, for a list that recycles its rows. */
@@ -20,15 +30,21 @@ export type Line =
 
 const heading = (title: string): Line => ({ type: 'heading', key: title, title });
 
-const cardLines = (card: Entry[]): Line[] =>
+const cardLines = (card: Entry[]): EntryLine[] =>
   card.map((placed, place) => ({ type: 'entry', key: placed.id, placed, card, place }));
 
+function movableLines(card: Entry[], drag: Drag | null): EntryLine[] {
+  return cardLines(drag ? moved(card, drag.from, drag.to) : card).map((line) => ({
+    ...line,
+    drag: line.place === drag?.to ? 'lifted' : 'movable',
+  }));
+}
+
 /** Arrivals come last of all, so that they push nothing down. */
-export function linesOf({ groups, basket, isBasketOpen, arrivals }: Arrangement): Line[] {
-  const lines = groups.flatMap(({ aisle, entries }) => [
-    ...(aisle ? [heading(AISLE_LABELS[aisle])] : []),
-    ...cardLines(entries),
-  ]);
+export function linesOf({ groups, basket, isBasketOpen, arrivals }: Arrangement, drag: Drag | null): Line[] {
+  const lines = groups.flatMap(({ aisle, entries }): Line[] =>
+    aisle ? [heading(AISLE_LABELS[aisle]), ...cardLines(entries)] : movableLines(entries, drag),
+  );
   if (basket.length > 0 && groups.length === 0) lines.push({ type: 'finish', key: 'finish' });
   if (basket.length > 0)
     lines.push({ type: 'basket', key: 'basket' }, ...cardLines(isBasketOpen ? basket : []));

@@ -2,13 +2,11 @@ import type { List } from '@organizer/shared';
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { messageOf } from '@/lib/failure';
 import { storage } from '@/lib/storage';
-import { planEntries } from '@/stores/entry-plan';
-import { commitAndSay } from '@/stores/lists/own-edits';
 import { readEntries } from '@/stores/lists/read-entries';
 import { pastThings, suggest } from '@/stores/lists/suggestions';
 import { entriesOf } from '@/stores/lists/things';
-import { additionNotice } from '@/stores/lists/wording';
 import { useRecords } from '@/stores/records.store';
+import { addEntries } from '../mutations/entry-actions';
 import { useProfile } from '../queries/useProfile';
 
 // The records store reports a failing disk; a draft has nothing to add.
@@ -40,9 +38,9 @@ export function useEntryDraft(list: List): EntryDraft {
 
   function add(texts?: string[]): void {
     try {
-      const plan = planEntries(useRecords.getState().tables, list, texts ?? readEntries(list, draft.text));
-      if (plan.entries.length === 0) throw new Error('Type or say what to add');
-      void commitAndSay(additionNotice(plan.entries, list.name), plan, plan.entries.at(-1)?.id);
+      const things = texts ?? readEntries(list, draft.text);
+      if (things.length === 0) throw new Error('Type or say what to add');
+      void addEntries(list, things);
       setText('');
     } catch (failure) {
       setDraft({ text: draft.text, error: messageOf(failure) });

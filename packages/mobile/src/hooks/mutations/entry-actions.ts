@@ -1,11 +1,12 @@
 import { AISLE_LABELS, aisleOf, type Aisle, type Entry, type List } from '@organizer/shared';
-import { feelSuccess, feelTick } from '@/lib/haptics';
 import { announce } from '@/lib/announce';
+import { feelSuccess, feelTick } from '@/lib/haptics';
 import { edit } from '@/stores/changes';
 import { planEntries } from '@/stores/entry-plan';
 import { moved, placeAt } from '@/stores/lists/order';
 import { commitAndSay, commitOwn } from '@/stores/lists/own-edits';
 import { entriesOf, isLive, isOpen, keyOf } from '@/stores/lists/things';
+import { additionNotice } from '@/stores/lists/wording';
 import { commit, useRecords } from '@/stores/records.store';
 import type { Change } from '@/stores/sync/tables';
 
@@ -13,6 +14,11 @@ const siblingsOf = ({ id, listId }: Entry): Entry[] =>
   entriesOf(useRecords.getState().tables.entry, listId).filter((other) => other.id !== id && isLive(other));
 
 const setDeleted = ({ id }: Entry, deleted: boolean): Change => edit('entry', id, { deleted });
+
+export function addEntries(list: List, texts: string[]): Promise<boolean> {
+  const plan = planEntries(useRecords.getState().tables, list, texts);
+  return commitAndSay(additionNotice(plan.entries, list.name), plan, plan.entries.at(-1)?.id);
+}
 
 export function toggleEntry(entry: Entry): void {
   void commit([edit('entry', entry.id, { checked: !entry.checked })]);

@@ -1,9 +1,11 @@
 import type { Aisle, List, ListFields } from '@organizer/shared';
 import { newId } from '@/lib/ids';
+import { shareText } from '@/lib/share';
 import { creation, edit } from '@/stores/changes';
 import { aislesOf, moved } from '@/stores/lists/order';
 import { commitAndSay, commitOwn } from '@/stores/lists/own-edits';
 import { entriesOf, isTicked } from '@/stores/lists/things';
+import { plainText } from '@/stores/lists/wording';
 import { say } from '@/stores/notice.store';
 import { commit, selectProfile, useRecords } from '@/stores/records.store';
 import { removeEntries } from './entry-actions';
@@ -33,6 +35,15 @@ export function sendSpeechTo(list: List): void {
 export function clearTicked(list: List): void {
   const ticked = entriesOf(useRecords.getState().tables.entry, list.id).filter(isTicked);
   removeEntries(ticked, `${ticked.length} cleared`);
+}
+
+export async function sendAsText(list: List): Promise<void> {
+  try {
+    const result = await shareText(plainText(list, entriesOf(useRecords.getState().tables.entry, list.id)));
+    if (result === 'copied') say('List copied. Paste it into a message.');
+  } catch {
+    say('The list could not be shared from this device.');
+  }
 }
 
 /** Puts an aisle where another stands in the walk through the shop. */

@@ -48,12 +48,14 @@ export function follow(list: List, tables: Tables, before: Arrangement): Arrange
   };
 }
 
+const SHOWN_FIELDS = ['text', 'addedBy', 'position', 'aisle'] as const;
+
 /** Whether arranging afresh would fold, drop, reword or move any row. */
 export function isUntidy({ groups, basket, arrivals }: Arrangement, entries: Tables['entry']): boolean {
   const hasDrifted = (placed: Entry, belongs: (entry: Entry) => boolean): boolean => {
     const now = entries.get(placed.id);
     if (!now || !belongs(now)) return true;
-    return now.text !== placed.text || now.position !== placed.position || now.aisle !== placed.aisle;
+    return SHOWN_FIELDS.some((field) => now[field] !== placed[field]);
   };
   return (
     arrivals.length > 0 ||
