@@ -29,7 +29,7 @@ function takesHead(noun: Term, head: Term, { isRun, trustsCommas }: Reading): bo
     case 'baking':
       return true;
     case 'meat':
-      return noun.role === 'thing' && (noun.aisle === 'meat' || noun.aisle === 'seafood');
+      return noun.aisle === 'meat' || noun.aisle === 'seafood';
     case 'other':
       return !isRun && noun.role !== 'head';
     default:

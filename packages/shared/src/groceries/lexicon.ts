@@ -10,7 +10,7 @@ import {
   TAIL_VERBS,
 } from './lexicon/grammar';
 import { OTHER_GOODS } from './lexicon/other-goods';
-import { BRAND_PAIRINGS, KIND_PAIRINGS, LOOSE_NAMES, type Pairing } from './lexicon/pairings';
+import { BRAND_PAIRINGS, KIND_PAIRINGS, LOOSE_NAMES, LOOSE_PAIRINGS, type Pairing } from './lexicon/pairings';
 import { loneStemOf, stemOf } from './words';
 
 /**
@@ -133,3 +133,5 @@ function pairTestOf(pairings: Pairing[]): PairTest {
 export const qualifies: PairTest = pairTestOf(KIND_PAIRINGS);
 
 export const isBrandOf: PairTest = pairTestOf(BRAND_PAIRINGS);
+
+export const mayQualify: PairTest = pairTestOf(LOOSE_PAIRINGS);

@@ -2,6 +2,7 @@ import { isNoun, namesGrocery } from './aisle';
 import { splitStretch } from './boundaries';
 import { isLooseName } from './lexicon';
 import { STAND_INS } from './lexicon/grammar';
+import { isOneProduct } from './one-product';
 import { isGrocery, termsOf, type Term } from './terms';
 import { isPlural, wordsOf } from './words';
 
@@ -65,8 +66,11 @@ export function splitGroceries(text: string): GrocerySpan[] {
   );
   const things: Term[][] = [];
   let isLastKnown = false;
-  for (const { terms: stretch, opener } of stretchesOf(terms)) {
-    splitStretch(stretch, hasCommas).forEach((thing, index) => {
+  const stretches = stretchesOf(terms).filter((stretch) => stretch.terms.length > 0);
+  for (const { terms: stretch, opener } of stretches) {
+    const standsApart = stretches.length === 1 || hasCommas || opener !== undefined;
+    const parts = standsApart && isOneProduct(stretch) ? [stretch] : splitStretch(stretch, hasCommas);
+    parts.forEach((thing, index) => {
       const mayAttach = index > 0 || (opener?.role === 'break' && isLastKnown);
       if (mayAttach && isAfterthought(thing)) {
         things.at(-1)?.push(...thing);

@@ -18,4 +18,5 @@ cake, cupcakes, cheesecake, shortcake, fruitcake, gateau, torte, tarts, tartlets
 apple crisp, apple fritter, cheese danish, jelly donuts, black forest gateau
 makers: warburtons, hovis, kingsmill, brennans, sara lee, natures own, pepperidge farm, kings hawaiian, entenmanns, mr kipling, helgas, krispy kreme, soreen, oroweat
 piroshki, pirozhki, genoise, sally lunn, pandowdy, brown betty, cornpone, zwieback, schnecken, crepe suzette, gingerbread man, scotch pancakes, drop scones, buttermilk biscuits, cinnamon toast, tea bread, spice cake, seed cake, corn fritters, chocolate eclairs, potato farls, potato scones, tattie scones, cheese bread, cheese rolls, milk bread rolls, cheesymite scrolls, scrolls, snack cakes, swiss cake rolls, mini rolls, khari
+honey wheat bread, honey oat bread, cinnamon swirl bread, ham and cheese croissant
 `;

@@ -20,4 +20,6 @@ makers: betty crocker, duncan hines, pillsbury, king arthur, bobs red mill, dr o
 * chocolate chips: semi sweet, dark, milk, white
 brown rice flour, white rice flour, whole milk powder, skim milk powder
 food color, food colour, dough, bread dough, pastry dough, beet sugar, whole meal flour, soybean flour, pea flour, wheat gluten, peppermint oil, dragees, orange peel, lemon peel, icing mixture, cake pan spray, baking spray, sugar cubes, sugar paste, gum paste, vanilla pods, sugar substitute, egg replacer, bread improver, black treacle, cream of rice
+maple brown sugar, bread machine yeast
+french vanilla
 `;

@@ -21,4 +21,5 @@ babybel, boursin, philadelphia, philly, laughing cow, dairylea, velveeta, kraft 
 makers: kerrygold, land o lakes, tillamook, sargento, cabot, amul, mother dairy, nandini, danone, dannon, muller, alpro, califia, stonyfield, yeo valley, arla, bega, devondale, avonmore, egglands best, vital farms, violife, daiya, almond breeze, international delight
 skim, flora spread, almond milk yogurt, coconut milk yogurt, whole milk yogurt
 oleo, milk shake, egg nog, quark cheese, soybean milk, kumis, creme anglaise, protein yogurt, bleu, string cheese sticks, raw milk cheese, yolks, cold foam
+white cheddar
 `;

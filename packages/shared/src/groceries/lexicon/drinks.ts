@@ -17,4 +17,5 @@ hot chocolate, hot cocoa, drinking chocolate, milo, ovaltine, horlicks, nesquik,
 makers: tropicana, minute maid, ocean spray, welchs, motts, robinsons, schweppes, canada dry, fever tree, bundaberg, lipton, twinings, tetley, typhoo, tazo, bigelow, celestial seasonings, dilmah, pukka, folgers, maxwell house, lavazza, illy, kenco, moccona, douwe egberts, peets, cafe bustelo, keurig, tassimo, bru
 cafe au lait, ice coffee, ice water, root beer float, ice cream soda, egg cream, pepsi cola, orange pekoe, kava, postum, v8 juice, papaya juice, water enhancer, soda stream syrup, cold drinks, badam milk
 decaf beans
+iced tea, sweet tea
 `;

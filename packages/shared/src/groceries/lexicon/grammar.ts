@@ -31,6 +31,7 @@ export const STAND_INS = setOf('one ones kind type sort brand size flavor versio
 export const FORMS = `
 slices, pieces, chunks, cubes, strips, sticks, halves, wedges, rings, rounds, balls, pouch, cups, pots
 bags, packets, pack, sachets, tubs, cans, tins, bottles, jars, cartons, box, refills, sheets, pods, minis
+crowns, shavings, pearls, swirl, twists
 singles, shreds, crumbles, florets, hearts, spears, stalks, tips, root, kernels, base, shells, blend, medley
 concentrate, substitute, alternative, multipack, variety pack, selection, assortment, platter, thins, squares
 `;

@@ -9,4 +9,5 @@ vitamin *: a, b, b6, b12, c, d, d3, e, k, gummies
 band aids, bandages, plasters, elastoplast, compeed, gauze, medical tape, surgical tape, athletic tape, first aid kit, antiseptic, neosporin, polysporin, savlon, germolene, betadine, iodine, tcp, peroxide, hydrogen peroxide, rubbing alcohol, isopropyl alcohol, surgical spirit, hydrocortisone, cortisone, calamine, antifungal, canesten, monistat, preparation h, anusol, abreva, zovirax, orajel, bonjela, thermometer, ice pack, cold pack, heat pack, heating pad, ear plugs, insoles, wart remover, lice treatment, eye drops, ear drops, eye wash, artificial tears, visine, optrex, contact solution, contact lens solution, lens solution, saline solution, nicorette, nicotine gum, nicotine patches, insect repellent, mosquito repellent, alcohol wipes, antiseptic wipes, surgical masks, n95 masks, test strips
 * cream: antiseptic, antibiotic, hydrocortisone, cortisone, antifungal, anti itch, itch, eczema, hemorrhoid, cold sore, burn, bite, arnica, athletes foot
 * test: pregnancy, covid, ovulation
+gummy vitamins
 `;

@@ -26,4 +26,5 @@ air freshener, candles, tea lights, wax melts, incense, incense sticks, agarbatt
 tide, persil, ariel, omo, daz, surf excel, lenor, downy, woolite, oxiclean, vanish, napisan, dawn, cascade, palmolive, vim, clorox, lysol, dettol, domestos, harpic, lizol, cif, windex, pine sol, fabuloso, mr clean, mr muscle, mr sheen, ajax, comet, bar keepers friend, zoflora, cillit bang, febreze, glade, air wick, drano, pledge, charmin, bounty, andrex, cottonelle, calgon, jet dry, pine o cleen, spray and wipe
 makers: duracell, energizer, reynolds, seventh generation, mrs meyers, ecover, arm and hammer, scotch brite, quilted northern, sorbent, quilton, brawny
 hefty bags, dixie cups
+toilet bowl brush, aluminum pans, paper towel rolls, toilet paper rolls
 `;

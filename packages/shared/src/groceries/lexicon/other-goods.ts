@@ -7,4 +7,5 @@ phone, laptop, computer, tv, camera, headphones, speaker, keyboard, printer, ink
 sofa, couch, desk, bed, mattress, pillow, blanket, duvet, towels, beach towels, curtains, rug, mirror, shelf, bed sheets, bean bag, bar stool, table legs, guitar, piano, violin, drum, flute, trumpet, bass guitar, double bass, electric bass, upright bass, acoustic bass, tent, sleeping bag, balloons, sparklers, pens, pencils, markers, crayons, notebook, envelopes, paper, scissors, stapler, glue, glue sticks, tape, sandpaper, screws, nails, bolts, hammer, drill, ladder, hose, mulch, compost, soil, grass seed, wood, lumber, caulk, grout, tennis balls, golf balls, hockey stick, hot tub, hot water bottle, water bottle, lunch box, wheel nuts, wing nuts, lug nuts, brake pads, tires, tyres, car battery, motor oil, engine oil, car wash, oyster card, power strip, post office, bank, library, pharmacy, chemist
 flowers, bouquet, tulips, daffodils, game, sound bar, monkey bars, concrete mix, potting mix, french horn
 bloomers, scrubs, elbow pads, string bass, ocean liner, parallel bars, stand mixer, hand mixer, wing tips
+printer toner, pizza oven
 `;

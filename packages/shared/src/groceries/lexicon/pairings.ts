@@ -16,18 +16,20 @@ passion fruit, lychee, rhubarb, coconut, fruit, elderflower, ginger, pumpkin, da
 const SWEET_FLAVORS = `
 chocolate, dark chocolate, white chocolate, chocolate chips, vanilla, vanilla bean, caramel, salted caramel, toffee
 butterscotch, cinnamon, mint, peppermint, almond, hazelnut, pistachio, walnut, pecan, mocha, matcha, oreo, custard
-pumpkin spice, fudge, gingerbread, oat`;
+pumpkin spice, fudge, gingerbread, oat, maple, brown sugar, maple brown sugar, buttermilk, red bean, green tea
+french vanilla, lemon poppy seed, apple cinnamon, cinnamon swirl`;
 
 const SWEET_THINGS = `
 yogurt, greek yogurt, ice cream, gelato, sorbet, popsicles, cake, cupcakes, cheesecake, muffins, scones, donuts, pie
 tart, crumble, cobbler, danish, croissants, turnovers, strudel, cookies, biscuits, wafers, brownies, pudding, mousse
 custard, jello, frosting, icing, syrup, milkshake, smoothie, shake, creamer, kefir, lassi, granola, oatmeal, waffles
 pancakes, pop tarts, protein powder, fudge, candy, gummies, liqueur, latte, pastry, gum, flavoring, loaf, macarons
+cream cheese, coffee creamer, protein shake, granola bars, pie filling, protein bars
 truffles, souffle, eclairs, macaroons, shortbread, biscotti, taffy, lollipops, sundae, fondue, meringues`;
 
 const FRUIT_THINGS = `
 juice, jam, jelly, preserves, marmalade, compote, curd, chutney, nectar, cordial, squash, soda, seltzer, lemonade
-sparkling water, tea, kombucha, cider, vodka, gin, schnapps, drink, gatorade, fanta, la croix, salsa, applesauce`;
+sparkling water, tea, iced tea, kombucha, cider, vodka, gin, schnapps, drink, gatorade, fanta, la croix, salsa, applesauce`;
 
 const MEATS = `
 chicken, beef, pork, lamb, mutton, turkey, duck, veal, venison, bison, goat, fish, salmon, shrimp, prawn, crab
@@ -38,7 +40,7 @@ sausages, burgers, mince, meatballs, hot dogs, franks, kebabs, kofta, schnitzel,
 stock, bouillon, gravy, soup, stew, curry, pie, casserole, dumplings, gyoza, potstickers, wontons, spring rolls
 samosas, nuggets, burritos, tacos, enchiladas, fajitas, empanadas, tamales, lasagna, lasagne, biryani, korma, ramen
 stir fry, fried rice, chow mein, shawarma, katsu, tempura, salami, bologna, pastrami, chorizo, sandwich, steak
-keema, chowder, goulash, vindaloo, jalfrezi, tikka masala, pad thai, gumbo, paella, pasty, sliders, roast`;
+bone broth, stew meat, keema, chowder, goulash, vindaloo, jalfrezi, tikka masala, pad thai, gumbo, paella, pasty, sliders, roast`;
 
 const FILLINGS = `
 cheese, pepperoni, margherita, tomato, spinach, mushroom, ricotta, garlic, onion, potato, sweet potato, pumpkin
@@ -59,6 +61,8 @@ export const KIND_PAIRINGS: Pairing[] = [
   [MEATS, MEAT_THINGS],
   ['spring mix, mesclun, frisee', 'lettuce, salad'],
   ['salmon, tuna, chicken, beef, lamb, duck', 'cat treats, dog treats, dog chews, kibble'],
+  ['caramel, toffee, cheddar, white cheddar, sea salt, honey mustard, parmesan', 'popcorn, pretzels'],
+  ['argan oil, tea tree, coconut, lavender, eucalyptus', 'shampoo, conditioner, laundry detergent'],
   [CHEESES, 'cheese'],
   [PASTA_SHAPES, 'pasta'],
   [FISH, 'fish, steak'],
@@ -136,3 +140,20 @@ tea biscuits, tea bread, sugar cookies, pasta salad, chicken salt, onion salt, b
 pizza cheese, salad tomatoes, salad potatoes, salad onions, salad cucumber, beef tomatoes, fruit yogurt, jam sugar
 honey beans, coffee syrup, cream crackers, cream biscuits, corn oil, corn bread, ham steak, olive bread, soda crackers
 `;
+
+const SNACKS = `
+popcorn, chips, crisps, crackers, pretzels, almonds, peanuts, cashews, buns, bagels, sauce, vinegar, salad`;
+
+/** As often two things in a run, so they pair only where nothing else is said beside them. */
+export const LOOSE_PAIRINGS: Pairing[] = [
+  [
+    `${FRUITS}${SWEET_FLAVORS}\nhoney`,
+    `${SWEET_THINGS}${FRUIT_THINGS}${SNACKS}\nchocolate, cereal, sausage, bars`,
+  ],
+  [
+    `${MEATS}${FILLINGS}\nparmesan, buffalo`,
+    `${MEAT_THINGS}${FILLED_THINGS}${SNACKS}\nwraps, sushi, omelet, wings, scampi`,
+  ],
+  ['chicken, turkey, pork, steak', 'sausage, fajitas, tacos, burritos, sandwich'],
+  [`${SCENTS}, baking soda`, 'conditioner, detergent, toothpaste, cleaner'],
+];

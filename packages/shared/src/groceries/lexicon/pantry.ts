@@ -43,4 +43,5 @@ pomegranate molasses, chocolate spread, hazelnut spread
 makers: heinz, hellmanns, best foods, kraft, campbells, progresso, knorr, barilla, de cecco, raos, bertolli, classico, goya, old el paso, kikkoman, lee kum kee, pataks, sharwoods, colmans, hidden valley, smuckers, bonne maman, hartleys, del monte, dole, starkist, bumble bee, john west, uncle bens, bens original, daawat, india gate, branston, sweet baby rays, masterfoods, swanson, mutti, nissin, maruchan, nongshim, kissan, saffola, nandos, newmans own, lea and perrins, baxters
 pam spray, brown rice noodles, brown rice pasta, tilda rice, frenchs mustard
 canned goods, tinned goods, borsch, cock a leekie, potage, fish chowder, seafood chowder, bulgur wheat, pickle relish, salad oil, veloute, bordelaise, espagnole, cassareep, frijoles refritos, mung, pilau, matzo balls, matzah meal, cracker crumbs, sugar syrup, brine, corn beef, turkey stuffing, cornbread stuffing, sage and onion stuffing, lemon oil, hot pepper jelly, pepper jelly, mint jelly, stock pots, stock cubes, spag, curry cubes, cocktail onions, dried mushrooms
+maple, salsa con queso, hot dog relish, dill relish, bacon jam
 `;

@@ -17,4 +17,5 @@ colgate, crest, sensodyne, aquafresh, listerine, dove, nivea, cerave, cetaphil, 
 makers: gillette, schick, oral b, loreal, garnier, maybelline, burts bees, dr bronners, coppertone, banana boat, himalaya, dabur, patanjali, softsoap, carex
 talcum, emollient, depilatory, kohl, nail enamel, tooth powder, face pack, body powder, foot powder, lip oil, beard wash, sun spray
 coconut hair oil, amla oil
+tea tree
 `;

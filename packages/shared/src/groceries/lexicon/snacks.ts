@@ -1,5 +1,5 @@
 export const SNACKS = `
-forms: bars, bites
+forms: bars, bites, chews
 snacks, treats, nibbles, munchies, chips, crisps, crackers, pretzels, popcorn, nachos, puffs, pork rinds, pork scratchings, chicharrones, cracklings, jerky, biltong, droewors, rice cakes, corn cakes, oatcakes, crispbread, rusks, melba toast, grissini, taralli, crostini, matzo, matzah, saltines, kettle corn, caramel corn, corn nuts, cheese puffs, cheese curls, cheese balls, veggie straws, wasabi peas, seaweed snacks, fruit snacks, fruit leather, fruit roll ups, trail mix, chex mix, snack mix, party mix, bombay mix, scroggin, namkeen, bhujia, aloo bhujia, sev, chivda, chevda, murukku, chakli, mathri, khakhra, makhana, bhel, chin chin, senbei, meat sticks, beef sticks, slim jims, peperami, beef jerky, turkey jerky
 * chips: potato, tortilla, corn, pita, kettle, plantain, banana, veggie, kale, apple, bagel, lentil, nacho, ketchup, sweet potato, cassava, shrimp, salt and vinegar, sour cream and onion, cheese and onion, all dressed, barbecue, coconut, lime, sea salt, dill pickle, jalapeno
 * crisps: salt and vinegar, cheese and onion, ready salted, prawn cocktail, potato, vegetable, sour cream and onion, parmesan
