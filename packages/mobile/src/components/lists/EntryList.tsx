@@ -13,6 +13,7 @@ import { BasketHeading, Finish } from './Basket';
 import { DragHandle } from './DragHandle';
 import { EntryRow } from './EntryRow';
 import { KINDS } from './kinds';
+import { PrivateItem } from './PrivateItem';
 
 // Rows only ever join at the end, so there is no scroll position to correct.
 const NO_CORRECTION = { disabled: true };
@@ -43,6 +44,8 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
               {isEditing && line.drag && <DragHandle line={line} dragger={dragger} />}
             </EntryRow>
           );
+        case 'item':
+          return <PrivateItem id={line.key} isFirst={line.isFirst} isLast={line.isLast} />;
         case 'heading':
           return <GroupHeading title={line.title} />;
         case 'finish':

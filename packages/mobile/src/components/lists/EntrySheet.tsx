@@ -1,15 +1,27 @@
-import { AISLE_LABELS, entryFieldsSchema, type Entry, type List } from '@organizer/shared';
+import {
+  AISLE_LABELS,
+  entryFieldsSchema,
+  noTiming,
+  type Entry,
+  type List,
+  type Timing,
+} from '@organizer/shared';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { DateSheet } from '@/components/editors/DateSheet';
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
 import {
   moveToAisle,
   moveToList,
+  remindOf,
   removeEntries,
   reorder,
   rewordEntry,
 } from '@/hooks/mutations/entry-actions';
 import { aisleOfEntry, aislesOf, useLists } from '@/hooks/queries/useLists';
+import { useProfile } from '@/hooks/queries/useProfile';
+import { useToday } from '@/hooks/useNow';
+import { formatTiming } from '@/lib/format-timing';
 import { KINDS } from './kinds';
 import { useTextPage } from './useTextPage';
 
@@ -21,9 +33,11 @@ interface EntrySheetProps {
   onClose: () => void;
 }
 
-/** What can be done with one entry. Its pages share one sheet, as iOS cannot swap two in one step. */
+/** What can be done with one entry. */
 export function EntrySheet({ entry, list, neighbours, onClose }: EntrySheetProps): ReactElement {
-  const [page, setPage] = useState<'menu' | 'text' | 'aisle' | 'list'>('menu');
+  const [page, setPage] = useState<'menu' | 'text' | 'aisle' | 'list' | 'remind'>('menu');
+  const { homeZone } = useProfile();
+  const today = useToday();
   const otherLists = useLists().filter(({ id }) => id !== list.id);
   const rewording = useTextPage({
     label: 'Entry',
@@ -39,6 +53,13 @@ export function EntrySheet({ entry, list, neighbours, onClose }: EntrySheetProps
     action();
   };
 
+  if (page === 'remind') {
+    const remind = (timing: Timing): void => {
+      onClose();
+      remindOf(entry, timing, formatTiming(timing, { homeZone, today }));
+    };
+    return <DateSheet type="task" timing={noTiming(homeZone)} onChoose={remind} onClose={onClose} />;
+  }
   const pages: Record<typeof page, ReactNode> = {
     menu: (
       <>
@@ -68,6 +89,7 @@ export function EntrySheet({ entry, list, neighbours, onClose }: EntrySheetProps
         {otherLists.length > 0 && (
           <Choice icon="arrow-redo-outline" label="Move to another list" onPress={() => setPage('list')} />
         )}
+        <Choice icon="notifications-outline" label="Remind me" onPress={() => setPage('remind')} />
         <Choice
           icon="trash-outline"
           label="Remove"

@@ -25,6 +25,7 @@ export interface EntryLine {
 export type Line =
   | EntryLine
   | { type: 'heading'; key: string; title: string }
+  | { type: 'item'; key: string; isFirst: boolean; isLast: boolean }
   | { type: 'finish'; key: string }
   | { type: 'basket'; key: string };
 
@@ -41,13 +42,20 @@ function movableLines(card: Entry[], drag: Drag | null): EntryLine[] {
 }
 
 /** Arrivals come last of all, so that they push nothing down. */
-export function linesOf({ groups, basket, isBasketOpen, arrivals }: Arrangement, drag: Drag | null): Line[] {
+export function linesOf(
+  { groups, basket, isBasketOpen, itemIds, arrivals }: Arrangement,
+  drag: Drag | null,
+): Line[] {
   const lines = groups.flatMap(({ aisle, entries }): Line[] =>
     aisle ? [heading(AISLE_LABELS[aisle]), ...cardLines(entries)] : movableLines(entries, drag),
   );
   if (basket.length > 0 && groups.length === 0) lines.push({ type: 'finish', key: 'finish' });
   if (basket.length > 0)
     lines.push({ type: 'basket', key: 'basket' }, ...cardLines(isBasketOpen ? basket : []));
+  if (itemIds.length > 0) lines.push(heading('Only you see these'));
+  itemIds.forEach((key, place) =>
+    lines.push({ type: 'item', key, isFirst: place === 0, isLast: place === itemIds.length - 1 }),
+  );
   if (arrivals.length > 0) lines.push(heading('Just added'), ...cardLines(arrivals));
   return lines;
 }

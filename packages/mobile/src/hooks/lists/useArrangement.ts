@@ -1,6 +1,6 @@
 import { MINUTE_MS, type List } from '@organizer/shared';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 import { arrange, follow, isUntidy, type Arrangement } from '@/stores/lists/arrangement';
@@ -39,9 +39,11 @@ function openArrangement(opened: List): Arranger {
 /** The rows of an open list. A tick changes nothing here, so it redraws only its own row. */
 export function useArrangement(list: List): ArrangedList {
   const [{ store, update, tidy, toggleBasket }] = useState(() => openArrangement(list));
+  const hasBeenInView = useRef(false);
   useFocusEffect(
     useCallback(() => {
-      update(follow);
+      update(hasBeenInView.current ? arrange : follow);
+      hasBeenInView.current = true;
       let leftAt = Infinity;
       const presence = AppState.addEventListener('change', (state) => {
         if (state === 'active' && Date.now() - leftAt >= LATER_MS) tidy();

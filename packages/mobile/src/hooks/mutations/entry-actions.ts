@@ -1,7 +1,16 @@
-import { AISLE_LABELS, aisleOf, type Aisle, type Entry, type List } from '@organizer/shared';
+import {
+  AISLE_LABELS,
+  aisleOf,
+  toSchedule,
+  type Aisle,
+  type Entry,
+  type List,
+  type Timing,
+} from '@organizer/shared';
 import { announce } from '@/lib/announce';
 import { feelSuccess, feelTick } from '@/lib/haptics';
-import { edit } from '@/stores/changes';
+import { newId } from '@/lib/ids';
+import { creation, edit } from '@/stores/changes';
 import { planEntries } from '@/stores/entry-plan';
 import { moved, placeAt } from '@/stores/lists/order';
 import { commitAndSay, commitOwn } from '@/stores/lists/own-edits';
@@ -67,6 +76,20 @@ export function moveToAisle(entry: Entry, aisle: Aisle): void {
     undo: [edit('entry', entry.id, { aisle: entry.aisle })],
   };
   void commitAndSay(`${entry.text} goes under ${AISLE_LABELS[aisle]} from now on`, plan, entry.id);
+}
+
+/** Makes a task that only this user sees, which rings at the chosen time itself. */
+export function remindOf({ text, listId }: Entry, timing: Timing, when: string): void {
+  const id = newId();
+  const schedule = toSchedule('task', { ...timing, remindMin: 0 }, Date.now());
+  const task = { type: 'task', title: text, body: null, status: 'open', listId, captureId: null } as const;
+  const message = schedule.reminderAt
+    ? `Reminder set: ${when}`
+    : `Task saved: ${when}. Give it a later time to be reminded.`;
+  void commitAndSay(message, {
+    changes: [creation('item', id, { ...task, ...schedule })],
+    undo: [edit('item', id, { deleted: true })],
+  });
 }
 
 /** Moves one of the entries shown together to another place among them. */

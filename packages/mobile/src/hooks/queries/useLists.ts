@@ -1,4 +1,4 @@
-import { foldText, type Aisle, type Entry, type List } from '@organizer/shared';
+import { foldText, type Aisle, type Entry, type Item, type List } from '@organizer/shared';
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { liveLists, usualTarget } from '@/stores/list-target';
@@ -22,6 +22,10 @@ export function useList(id: string): List | undefined {
 
 export function useEntry(id: string): Entry | undefined {
   return useRecords(({ tables }) => tables.entry.get(id));
+}
+
+export function useFiledItem(id: string): Item | undefined {
+  return useRecords(({ tables }) => tables.item.get(id));
 }
 
 export function useEntryCounts(listId: string): { open: number; ticked: number } {

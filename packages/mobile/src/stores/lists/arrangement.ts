@@ -11,6 +11,8 @@ export interface Arrangement {
   groups: EntryGroup[];
   basket: Entry[];
   isBasketOpen: boolean;
+  /** The user's private items that are filed under the list. */
+  itemIds: string[];
   arrivals: Entry[];
   /** The rows outside the basket. */
   standingIds: ReadonlySet<string>;
@@ -25,6 +27,9 @@ export function arrange(list: List, tables: Tables, before?: Arrangement): Arran
     groups: grouped(list, standing),
     basket: inOrder(live.filter((entry) => !stands(entry))),
     isBasketOpen: before?.isBasketOpen ?? false,
+    itemIds: [...tables.item.values()]
+      .filter((item) => item.listId === list.id && item.status === 'open' && isLive(item))
+      .map(({ id }) => id),
     arrivals: [],
     standingIds: new Set(standing.map(({ id }) => id)),
   };
@@ -32,8 +37,8 @@ export function arrange(list: List, tables: Tables, before?: Arrangement): Arran
 
 /** Takes in changes from elsewhere without moving a row. It is the same object when no row is new. */
 export function follow(list: List, tables: Tables, before: Arrangement): Arrangement {
-  const { standingIds, basket, isBasketOpen } = before;
-  if (standingIds.size + basket.length === 0) return arrange(list, tables, before);
+  const { standingIds, basket, isBasketOpen, itemIds } = before;
+  if (standingIds.size + basket.length + itemIds.length === 0) return arrange(list, tables, before);
   const basketIds = new Set(basket.map(({ id }) => id));
   const lacksRow = (entry: Entry): boolean =>
     isLive(entry) &&
