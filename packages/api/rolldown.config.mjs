@@ -1,6 +1,11 @@
+import manifest from './package.json' with { type: 'json' };
+
+const isDependency = (id) =>
+  Object.keys(manifest.dependencies).some((name) => `${id}/`.startsWith(`${name}/`));
+
 export default {
   input: 'src/main.ts',
   platform: 'node',
-  external: /^(?!@organizer\/|@oxc-project\/|uuid|date-fns|chrono-node)[@a-z]/,
+  external: isDependency,
   output: { dir: 'dist', format: 'esm', keepNames: true, cleanDir: true },
 };

@@ -43,6 +43,7 @@ model User {
   memberships Membership[]
   invitesMade Invite[]     @relation("made")
   invitesUsed Invite[]     @relation("used")
+  barredFrom  InviteBar[]
   outcomes    Outcome[]
 
   calendarLink   CalendarLink?
@@ -200,8 +201,20 @@ model Invite {
   list    List  @relation(fields: [listId], references: [id], onDelete: Cascade)
   creator User  @relation("made", fields: [createdBy], references: [id], onDelete: Cascade)
   joiner  User? @relation("used", fields: [usedBy], references: [id], onDelete: SetNull)
+  bars    InviteBar[]
 
   @@index([listId])
+}
+
+/// A removed member cannot come back by a link that was made before the removal.
+model InviteBar {
+  tokenHash String
+  userId    String @db.Uuid
+
+  invite Invite @relation(fields: [tokenHash], references: [tokenHash], onDelete: Cascade)
+  user   User   @relation(fields: [userId], references: [id], onDelete: Cascade)
+
+  @@id([tokenHash, userId])
 }
 
 /// Google's access token is never stored: devices send it with each call.

@@ -4,11 +4,21 @@ import { normalizeIp, ThrottlerGuard, ThrottlerModule } from '@nestjs/throttler'
 import { MINUTE_MS } from '@organizer/shared';
 import { Clock } from './common/clock';
 import { SessionGuard, type SignedRequest } from './common/session.guard';
+import { AccountModule } from './modules/account/account.module';
 import { CalendarModule } from './modules/calendar/calendar.module';
+import { CapturesModule } from './modules/captures/captures.module';
 import { Connection } from './modules/database/connection';
 import { DatabaseModule } from './modules/database/database.module';
+import { EntriesModule } from './modules/entries/entries.module';
 import { HealthModule } from './modules/health/health.module';
+import { HousekeepingModule } from './modules/housekeeping/housekeeping.module';
+import { InvitesModule } from './modules/invites/invites.module';
+import { ItemsModule } from './modules/items/items.module';
+import { ListsModule } from './modules/lists/lists.module';
+import { MembersModule } from './modules/members/members.module';
 import { PushSender } from './modules/push/push-sender';
+import { PushModule } from './modules/push/push.module';
+import { SearchModule } from './modules/search/search.module';
 import { SessionsModule } from './modules/sessions/sessions.module';
 import { CodeMailer } from './modules/sign-in/code-mailer';
 import { SignInModule } from './modules/sign-in/sign-in.module';
@@ -31,7 +41,24 @@ function requester(request: object): string {
 }
 
 @Module({
-  imports: [CalendarModule, DatabaseModule, HealthModule, SessionsModule, SignInModule, SyncModule],
+  imports: [
+    AccountModule,
+    CalendarModule,
+    CapturesModule,
+    DatabaseModule,
+    EntriesModule,
+    HealthModule,
+    HousekeepingModule,
+    InvitesModule,
+    ItemsModule,
+    ListsModule,
+    MembersModule,
+    PushModule,
+    SearchModule,
+    SessionsModule,
+    SignInModule,
+    SyncModule,
+  ],
   providers: [
     { provide: APP_GUARD, useClass: SessionGuard },
     { provide: APP_GUARD, useClass: ThrottlerGuard },

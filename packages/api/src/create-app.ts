@@ -5,6 +5,7 @@ import express from 'express';
 import { AppModule, type Surroundings } from './app.module';
 import { ErrorFilter } from './common/error.filter';
 import { zodPipe } from './common/zod.pipe';
+import { publishOpenApi } from './open-api';
 import { securityHeaders, webApp } from './web-app';
 
 const API_PREFIX = '/api/v1';
@@ -29,5 +30,6 @@ export async function createApp(surroundings: Surroundings): Promise<NestExpress
   app.use(API_PREFIX, express.json({ limit: '100kb' }));
   app.use(webApp(WEB_DIR));
   app.setGlobalPrefix(API_PREFIX).useGlobalPipes(zodPipe).useGlobalFilters(new ErrorFilter());
+  publishOpenApi(app);
   return app;
 }

@@ -24,3 +24,7 @@ export * from './groceries/split-groceries';
 export * from './groceries/thing-key';
 export * from './rules/merge';
 export * from './schemas/live.schema';
+export * from './rules/search';
+export * from './schemas/rest.schema';
+export * from './schemas/search.schema';
+export * from './schemas/sharing.schema';

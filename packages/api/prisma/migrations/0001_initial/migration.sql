@@ -162,6 +162,14 @@ CREATE TABLE "Invite" (
 );
 
 -- CreateTable
+CREATE TABLE "InviteBar" (
+    "tokenHash" TEXT NOT NULL,
+    "userId" UUID NOT NULL,
+
+    CONSTRAINT "InviteBar_pkey" PRIMARY KEY ("tokenHash","userId")
+);
+
+-- CreateTable
 CREATE TABLE "CalendarLink" (
     "userId" UUID NOT NULL,
     "provider" TEXT NOT NULL,
@@ -314,6 +322,12 @@ ALTER TABLE "Invite" ADD CONSTRAINT "Invite_createdBy_fkey" FOREIGN KEY ("create
 
 -- AddForeignKey
 ALTER TABLE "Invite" ADD CONSTRAINT "Invite_usedBy_fkey" FOREIGN KEY ("usedBy") REFERENCES "User"("id") ON DELETE SET NULL ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "InviteBar" ADD CONSTRAINT "InviteBar_tokenHash_fkey" FOREIGN KEY ("tokenHash") REFERENCES "Invite"("tokenHash") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "InviteBar" ADD CONSTRAINT "InviteBar_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "CalendarLink" ADD CONSTRAINT "CalendarLink_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;

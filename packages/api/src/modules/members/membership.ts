@@ -1,5 +1,6 @@
 import type { List, Member } from '@organizer/shared';
 import { notFound } from '../../common/refusal';
+import { Prisma } from '../../generated/client';
 import type { Change } from '../rows/change';
 import type { Stored } from '../rows/row-tables';
 
@@ -12,6 +13,21 @@ export function listOfMember(change: Change, listId: string, userId: string): St
   const list = change.get('list', listId);
   if (!list || !isMember(list, userId)) throw notFound('list');
   return list;
+}
+
+export async function lockList(change: Change, listId: string): Promise<Stored<'list'> | undefined> {
+  await change.lock(Prisma.sql`${[listId]}`);
+  return (await change.load('list', [listId]))[0];
+}
+
+/** Locks and loads a list, but never for a stranger, who must not make its members wait. */
+export async function lockListOfMember(
+  change: Change,
+  listId: string,
+  userId: string,
+): Promise<Stored<'list'>> {
+  if (await change.tx.membership.count({ where: { listId, userId } })) await lockList(change, listId);
+  return listOfMember(change, listId, userId);
 }
 
 export function addMember(change: Change, list: Stored<'list'>, member: Omit<Member, 'displayName'>): void {

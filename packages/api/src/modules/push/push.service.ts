@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { type List, MINUTE_MS } from '@organizer/shared';
+import { type DeviceToken, type List, MINUTE_MS } from '@organizer/shared';
 import { DatabaseService } from '../database/database.service';
 import { RateLimitsService } from '../rate-limits/rate-limits.service';
+import type { Caller } from '../sessions/sessions.service';
 import { PushSender } from './push-sender';
 
 const PUSHES_PER_LIST = { max: 1, windowMs: 5 * MINUTE_MS };
@@ -13,6 +14,14 @@ export class PushService {
     private readonly sender: PushSender,
     private readonly limits: RateLimitsService,
   ) {}
+
+  /** A session has one device, and a device one session: whoever signed in on it last. */
+  async register({ userId, sessionId }: Caller, { pushId, platform }: DeviceToken): Promise<void> {
+    const holder = { sessionId, platform };
+    await this.db.deviceToken.upsert({ where: { pushId }, create: { pushId, ...holder }, update: holder });
+    await this.db.deviceToken.deleteMany({ where: { sessionId, pushId: { not: pushId } } });
+    await this.sender.register(userId, pushId);
+  }
 
   /** As `notifyOthers`, but at most once in five minutes for a list. */
   async notifyActivity(list: List, actorId: string, deed: string): Promise<void> {

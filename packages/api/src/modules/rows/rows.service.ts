@@ -38,9 +38,21 @@ export class RowsService {
     return selectRows(this.db, kind, Prisma.sql`${tableOf(kind)} t WHERE ${inReach} AND ${where}`);
   }
 
+  /** Those that are not deleted, the last changed first. */
+  findLive<Kind extends RowKind>(userId: string, kind: Kind): Promise<RowOf<Kind>[]> {
+    return this.find(userId, kind, Prisma.sql`t."deletedAt" IS NULL ORDER BY t."updatedAt" DESC, t.id`);
+  }
+
+  /** Also gives a deleted row. */
   async get<Kind extends RowKind>(userId: string, kind: Kind, id: string): Promise<RowOf<Kind>> {
     const [row] = await this.find(userId, kind, hasId([id]));
     if (!row) throw notFound(kind);
+    return row;
+  }
+
+  async getLive<Kind extends RowKind>(userId: string, kind: Kind, id: string): Promise<RowOf<Kind>> {
+    const row = await this.get(userId, kind, id);
+    if (row.deletedAt) throw notFound(kind);
     return row;
   }
 }

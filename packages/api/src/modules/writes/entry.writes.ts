@@ -5,7 +5,7 @@ import { listOfMember } from '../members/membership';
 import type { Stored } from '../rows/row-tables';
 import { type Activity, type Batch, blankRow, type Edit, idTaken, restoring } from './batch';
 
-const MAX_TIMES_ADDED = 2 ** 31 - 1;
+export const MAX_INT = 2 ** 31 - 1;
 
 function note({ activity }: Batch, { listId, text }: Stored<'entry'>, verb: Activity['verb']): void {
   if (!activity.has(listId)) activity.set(listId, { verb, text });
@@ -14,7 +14,7 @@ function note({ activity }: Batch, { listId, text }: Stored<'entry'>, verb: Acti
 /** The adder may not have seen the row, so what the list remembers of the thing is kept. */
 function addedAgain(known: Stored<'entry'>, fields: Omit<EntryFields, 'listId'>): Partial<EntryFields> {
   const wasGone = known.checked || known.deletedAt !== null;
-  const counted = Math.min(known.timesAdded + Number(wasGone), MAX_TIMES_ADDED);
+  const counted = Math.min(known.timesAdded + Number(wasGone), MAX_INT);
   return { ...fields, aisle: fields.aisle ?? undefined, timesAdded: Math.max(counted, fields.timesAdded) };
 }
 

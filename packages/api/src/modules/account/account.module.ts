@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { PushModule } from '../push/push.module';
+import { RowsModule } from '../rows/rows.module';
+import { WritesModule } from '../writes/writes.module';
+import { AccountController } from './account.controller';
+import { AccountService } from './account.service';
+
+@Module({
+  imports: [PushModule, RowsModule, WritesModule],
+  controllers: [AccountController],
+  providers: [AccountService],
+})
+export class AccountModule {}
