@@ -11,7 +11,9 @@ export const securityHeaders = helmet({
       scriptSrc: ["'self'", `${GOOGLE_SIGN_IN}client`],
       // React Native for Web writes its styles into the page.
       styleSrc: ["'self'", "'unsafe-inline'", `${GOOGLE_SIGN_IN}style`],
-      connectSrc: ["'self'", GOOGLE_SIGN_IN],
+      // A recording made in the browser is a blob.
+      connectSrc: ["'self'", 'blob:', GOOGLE_SIGN_IN],
+      mediaSrc: ["'self'", 'blob:', 'data:'],
       frameSrc: [GOOGLE_SIGN_IN],
       fontSrc: ["'self'", 'data:'],
       // A server on the home network is reached without TLS.

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { profileFieldsSchema } from './account.schema';
+import { calendarLinkSchema } from './calendar.schema';
 import { captureFieldsSchema } from './capture.schema';
 import { entryFieldsSchema } from './entry.schema';
 import { idSchema, instantSchema } from './fields.schema';
@@ -25,7 +26,10 @@ export const newListSchema = listChangeSchema.extend(creation).required({ name: 
 export const entryChangeSchema = entryFields.partial().extend(change);
 export const newEntrySchema = entryChangeSchema.extend(creation).required({ text: true });
 
-export const accountExportSchema = rowsSchema.extend({ exportedAt: instantSchema });
+export const accountExportSchema = rowsSchema.extend({
+  exportedAt: instantSchema,
+  calendar: calendarLinkSchema.nullable(),
+});
 
 export type WrittenAt = z.infer<typeof writtenAtSchema>;
 export type ProfileChange = z.infer<typeof profileChangeSchema>;

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { CalendarModule } from '../calendar/calendar.module';
 import { PushModule } from '../push/push.module';
 import { RowsModule } from '../rows/rows.module';
 import { WritesModule } from '../writes/writes.module';
@@ -6,7 +7,7 @@ import { AccountController } from './account.controller';
 import { AccountService } from './account.service';
 
 @Module({
-  imports: [PushModule, RowsModule, WritesModule],
+  imports: [CalendarModule, PushModule, RowsModule, WritesModule],
   controllers: [AccountController],
   providers: [AccountService],
 })

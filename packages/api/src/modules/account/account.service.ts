@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { AccountExport, Rows } from '@organizer/shared';
 import { Clock } from '../../common/clock';
 import { Prisma } from '../../generated/client';
+import { CalendarService } from '../calendar/calendar.service';
 import { isMember, removeMembers } from '../members/membership';
 import { PushService } from '../push/push.service';
 import type { Change } from '../rows/change';
@@ -16,6 +17,7 @@ export class AccountService {
     private readonly clock: Clock,
     private readonly rows: RowsService,
     private readonly push: PushService,
+    private readonly calendar: CalendarService,
   ) {}
 
   /** Every row within the user's reach, with what is deleted but not yet purged. */
@@ -24,7 +26,12 @@ export class AccountService {
     const tables = await Promise.all(
       ROW_KINDS.map(async (kind) => [kind, await this.rows.find(userId, kind, unpurged)]),
     );
-    return { exportedAt: this.clock.date().toISOString(), ...(Object.fromEntries(tables) as Rows) };
+    const { link } = await this.calendar.state(userId);
+    return {
+      exportedAt: this.clock.date().toISOString(),
+      calendar: link,
+      ...(Object.fromEntries(tables) as Rows),
+    };
   }
 
   delete(userId: string): Promise<void> {

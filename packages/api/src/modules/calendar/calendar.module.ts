@@ -11,6 +11,7 @@ import { GoogleCalendarProvider } from './google.calendar';
 @Module({
   imports: [RowsModule],
   controllers: [CalendarController],
+  exports: [CalendarService],
   providers: [
     CalendarService,
     CalendarPullService,
