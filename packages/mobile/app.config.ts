@@ -12,10 +12,16 @@ const config: ExpoConfig = {
   scheme: 'voiceorganizer',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './assets/glyph.png', backgroundColor: '#6450c8' },
+    // Without these, expo-notifications sets inexact alarms, which can be an hour late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM', 'android.permission.USE_EXACT_ALARM'],
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
@@ -27,6 +33,7 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-font',
     'expo-localization',
+    ['expo-notifications', { icon: './assets/glyph.png', color: '#6450c8' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/glyph.png', imageWidth: 200, backgroundColor: '#6450c8' }],
     ['expo-audio', { microphonePermission: MICROPHONE_REASON, enableBackgroundPlayback: false }],

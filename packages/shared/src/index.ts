@@ -15,6 +15,8 @@ export * from './time/wall-clock';
 export * from './rules/derived-ids';
 export * from './rules/reminder';
 export * from './rules/repeat';
+export * from './rules/reschedule';
+export * from './rules/rings';
 export * from './rules/schedule';
 export * from './parser/parse-transcript';
 export { searchZones, zoneCity, type ZoneMatch } from './time/zones';

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { TopBar } from '@/components/common/TopBar';
+import { RecentlyDeletedLine } from '@/components/item/RecentlyDeletedLine';
+import { NotificationLines } from '@/components/reminders/NotificationLines';
 import { AccountLines } from '@/components/settings/AccountLines';
 import { DefaultReminderLine, DisplayNameLine } from '@/components/settings/ProfileLines';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
@@ -17,8 +19,10 @@ export default function SettingsScreen(): ReactElement {
         </SettingsGroup>
         <SettingsGroup title="Reminders">
           <DefaultReminderLine />
+          <NotificationLines />
         </SettingsGroup>
         <SettingsGroup title="Account">
+          <RecentlyDeletedLine />
           <AccountLines />
         </SettingsGroup>
       </ScrollView>

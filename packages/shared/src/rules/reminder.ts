@@ -1,19 +1,19 @@
-import { fromWall, isWholeDay, MINUTE_MS } from '../time/wall-clock';
+import { addDaysTo, fromWall, isWholeDay, MINUTE_MS } from '../time/wall-clock';
 
 const WHOLE_DAY_RING_MINUTES = 9 * 60;
 const MINUTES_PER_DAY = 24 * 60;
 
+/** The time `remindMin` before `moment`. A whole day rings at 09:00, where only whole days of the offset count. */
+export function timeBefore(moment: string, remindMin: number, zone: string): number {
+  if (!isWholeDay(moment)) return Date.parse(moment) - remindMin * MINUTE_MS;
+  const day = addDaysTo(moment, -Math.floor(remindMin / MINUTES_PER_DAY));
+  return fromWall({ day, minutes: WHOLE_DAY_RING_MINUTES }, zone);
+}
+
 /**
  * When the reminder for something at `moment` rings, or null when that is past.
- * A whole day rings at 09:00, where only whole days of the offset count.
  * When the offset has already passed, it rings at the time itself.
  */
 export function reminderTime(moment: string, remindMin: number, zone: string, now: number): number | null {
-  const [due, leadMin] = isWholeDay(moment)
-    ? [
-        fromWall({ day: moment, minutes: WHOLE_DAY_RING_MINUTES }, zone),
-        remindMin - (remindMin % MINUTES_PER_DAY),
-      ]
-    : [Date.parse(moment), remindMin];
-  return [due - leadMin * MINUTE_MS, due].find((time) => time > now) ?? null;
+  return [remindMin, 0].map((offset) => timeBefore(moment, offset, zone)).find((time) => time > now) ?? null;
 }

@@ -119,6 +119,14 @@ function occurrencesLastingPast(
   return occurrencesFrom(schedule, Date.parse(toWall(instant, zone).day) - length, 'UTC');
 }
 
+/** A repeating event stays in the calendar on the days that were ticked off. */
+function withHistory(schedule: Schedule): Schedule {
+  const { startAt, repeatFrom } = schedule;
+  if (startAt === null || repeatFrom === null || repeatFrom >= startAt) return schedule;
+  const endAt = new Date(Date.parse(repeatFrom) + lengthOf(schedule)).toISOString();
+  return { ...schedule, startAt: repeatFrom, endAt };
+}
+
 /** Every occurrence that touches the days from `firstDay` to `lastDay` in `zone`, of any item with a date. */
 export function occurrencesOnDays(
   schedule: Schedule,
@@ -127,7 +135,11 @@ export function occurrencesOnDays(
   zone: string,
 ): Occurrence[] {
   const found: Occurrence[] = [];
-  for (const each of occurrencesLastingPast(schedule, fromWall({ day: firstDay, minutes: 0 }, zone), zone)) {
+  for (const each of occurrencesLastingPast(
+    withHistory(schedule),
+    fromWall({ day: firstDay, minutes: 0 }, zone),
+    zone,
+  )) {
     if (dayOfMoment(each.at, zone) > lastDay || found.push(each) === MOST_IN_A_RANGE) break;
   }
   return found;
@@ -147,12 +159,17 @@ export function currentOccurrence(schedule: Schedule, now: number, zone: string)
   return fresh && dayOfMoment(fresh.at, zone) === today ? fresh : { ...timing, at };
 }
 
+/** The first occurrence after the one at the moment `at`, or null when the repeat has ended. */
+export function occurrenceAfter(schedule: Schedule, at: string): Occurrence | null {
+  return (
+    occurrencesFrom(schedule, Date.parse(at) + (schedule.allDay ? DAY_MS : 1), 'UTC').next().value ?? null
+  );
+}
+
 /** What follows once the current occurrence is done: never one in the past, and null when the repeat has ended. */
 export function nextOccurrence(schedule: Schedule, now: number, zone: string): Occurrence | null {
   const current = currentOccurrence(schedule, now, zone);
   if (current === null) return null;
-  const from = schedule.allDay
-    ? fromWall({ day: addDaysTo(current.at, 1), minutes: 0 }, zone)
-    : Date.parse(current.at) + 1;
-  return occurrencesFrom(schedule, Math.max(from, now), zone).next().value ?? null;
+  const present = schedule.allDay ? addDaysTo(toWall(now, zone).day, -1) : new Date(now).toISOString();
+  return occurrenceAfter(schedule, current.at > present ? current.at : present);
 }

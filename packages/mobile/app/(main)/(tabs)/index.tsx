@@ -1,23 +1,33 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Blank } from '@/components/common/Blank';
-import { Mic } from '@/components/common/Mic';
 import { PageTitle } from '@/components/common/PageTitle';
 import { Screen } from '@/components/common/Screen';
-import { Button } from '@/components/ui/Button';
+import { EmptyInbox } from '@/components/inbox/EmptyInbox';
+import { InboxAlerts } from '@/components/inbox/InboxAlerts';
+import { InboxList } from '@/components/inbox/InboxList';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { useInbox } from '@/hooks/queries/useInbox';
 import { useToday } from '@/hooks/useNow';
 import { formatLongDate } from '@/lib/format-time';
 import { openCapture } from '@/lib/navigation';
 
 export default function InboxScreen(): ReactElement {
+  const inbox = useInbox();
+  const { lines } = inbox;
+  const hasLines = lines !== null && lines.length > 0;
   return (
-    <Screen isTab>
-      <PageTitle title="Inbox" subtitle={formatLongDate(useToday())} />
-      <Blank
-        title="Say anything on your mind"
-        figure={<Mic label="Start talking" size="hero" onPress={() => openCapture('speak')} />}
-      >
-        <Button variant="link" label="Type instead" onPress={() => openCapture('type')} />
-      </Blank>
+    <Screen
+      isTab
+      corner={
+        hasLines && <Chip icon="create-outline" label="Type instead" onPress={() => openCapture('type')} />
+      }
+    >
+      <PageTitle title="Inbox" subtitle={formatLongDate(useToday())}>
+        <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
+      </PageTitle>
+      {hasLines && <InboxList inbox={inbox} lines={lines} header={<InboxAlerts />} />}
+      {lines?.length === 0 && <EmptyInbox />}
     </Screen>
   );
 }

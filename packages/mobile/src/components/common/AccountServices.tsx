@@ -1,7 +1,11 @@
+import { useJustSavedWatch } from '@/hooks/queries/useJustSaved';
+import { useReminders } from '@/hooks/useReminders';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
 /** The work that runs for as long as someone is signed in, whichever screen is open. */
 export function AccountServices(): null {
   useSyncTriggers();
+  useReminders();
+  useJustSavedWatch();
   return null;
 }

@@ -7,14 +7,14 @@ import { themedStyles } from '@/hooks/usePalette';
 import { radius, size, space } from '@/theme/scale';
 
 /** Floats over the content, so nothing moves when it comes or goes. */
-export function NoticeBar({ isAboveMic }: { isAboveMic: boolean }): ReactElement {
+export function NoticeBar(): ReactElement {
   const styles = useStyles();
   const { notice, undo } = useNotice();
   return (
-    <View role="status" aria-live="polite" style={[styles.region, isAboveMic && styles.aboveMic]}>
+    <View role="status" aria-live="polite">
       {notice && (
         <View style={styles.bar}>
-          <Text variant="detail" color="background" style={styles.message}>
+          <Text variant="detail" color="background" numberOfLines={3} style={styles.message}>
             {notice.message}
           </Text>
           {notice.undo && (
@@ -31,8 +31,6 @@ export function NoticeBar({ isAboveMic }: { isAboveMic: boolean }): ReactElement
 }
 
 const useStyles = themedStyles((palette) => ({
-  region: { position: 'absolute', left: space.gutter, right: space.gutter, bottom: space.sm },
-  aboveMic: { bottom: space.xl },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

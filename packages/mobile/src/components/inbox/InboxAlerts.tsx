@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { BannerBar } from '@/components/common/BannerBar';
+
+/** What waits for the user, above the groups and above the empty Inbox alike. */
+export function InboxAlerts(): ReactElement {
+  return (
+    <>
+      <BannerBar />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { changeHomeZone } from '@/stores/home-zone';
+
+export function useHomeZoneChange(): typeof changeHomeZone {
+  return changeHomeZone;
+}

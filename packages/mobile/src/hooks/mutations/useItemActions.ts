@@ -1,0 +1,5 @@
+import * as itemActions from '@/stores/item-actions';
+
+export function useItemActions(): typeof itemActions {
+  return itemActions;
+}

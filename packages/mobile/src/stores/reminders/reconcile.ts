@@ -1,0 +1,94 @@
+import { DAY_MS, upcomingRings, type Item } from '@organizer/shared';
+import { notifier } from '@/lib/notifications/notifier';
+import type { Alarm } from '@/lib/notifications/types';
+import { loadDeviceMemory, type DeviceMemory } from '../device-memory.store';
+import { selectProfile, useRecords } from '../records.store';
+import { useSession } from '../session.store';
+import { isStillDue, subjectOf, toAlarm } from './alarms';
+import { reportReminderFailure, reportReminderStatus } from './status';
+
+/**
+ * The words of each alarm that this run of the app has set. A fresh run sets them all again,
+ * because Android still lists the alarms that a force stop has dropped.
+ */
+const armed = new Map<string, string>();
+const wordsOf = ({ title, body }: Alarm): string => `${title}\n${body}`;
+
+function isUnanswered(
+  alarmId: string,
+  items: ReadonlyMap<string, Item>,
+  { answeredAt }: DeviceMemory,
+): boolean {
+  const subject = subjectOf(alarmId);
+  const item = items.get(subject.itemId);
+  if (!isStillDue(subject, item)) return false;
+  const snoozedUntil = item.snoozedUntil === null ? 0 : Date.parse(item.snoozedUntil);
+  return subject.time >= snoozedUntil && subject.time > (answeredAt[item.id] ?? 0);
+}
+
+async function arm(alarms: Alarm[], scheduledIds: string[]): Promise<void> {
+  const isSet = (alarm: Alarm): boolean =>
+    scheduledIds.includes(alarm.id) && armed.get(alarm.id) === wordsOf(alarm);
+  const missing = alarms.filter((alarm) => !isSet(alarm));
+  armed.clear();
+  for (const alarm of alarms) armed.set(alarm.id, wordsOf(alarm));
+  // iOS refuses a time that slipped into the past meanwhile, which must not hold up the others.
+  await Promise.all(missing.map((alarm) => notifier.schedule(alarm).catch(() => armed.delete(alarm.id))));
+}
+
+async function reconcile(): Promise<void> {
+  const [scheduledIds, shownIds] = await Promise.all([notifier.scheduledIds(), notifier.shownIds()]);
+  const { session } = useSession.getState();
+  if (session === null) {
+    await Promise.all([
+      ...scheduledIds.map((id) => notifier.cancel(id)),
+      ...shownIds.map((id) => notifier.dismiss(id)),
+    ]);
+    return;
+  }
+  const [memory, permission] = await Promise.all([
+    loadDeviceMemory(session.profile.id),
+    notifier.permission(),
+  ]);
+  const records = useRecords.getState();
+  const items = records.tables.item;
+  const now = Date.now();
+  const rings = upcomingRings(items.values(), now, memory.answeredAt);
+  reportReminderStatus(permission, rings.length > 0);
+
+  const canRing = permission === 'granted' || notifier.ringsInPage;
+  const alarms = canRing ? rings.map((ring) => toAlarm(ring, selectProfile(records).homeZone)) : [];
+  const wanted = new Set(alarms.map(({ id }) => id));
+  // An alarm that is overdue but has not rung, as on a dozing phone, is better late than never.
+  const isLate = (id: string): boolean => {
+    const { time } = subjectOf(id);
+    return time <= now && time > now - DAY_MS && isUnanswered(id, items, memory);
+  };
+  await Promise.all([
+    ...scheduledIds.filter((id) => !wanted.has(id) && !isLate(id)).map((id) => notifier.cancel(id)),
+    ...shownIds.filter((id) => !isUnanswered(id, items, memory)).map((id) => notifier.dismiss(id)),
+  ]);
+  await arm(alarms, scheduledIds);
+}
+
+let running: Promise<void> = Promise.resolve();
+let isQueued = false;
+
+/**
+ * Makes the scheduled notifications match the stored items; signed out, that is none. It needs no screen.
+ * Runs go one at a time, and calls made during a run share the next one.
+ */
+export function reconcileReminders(): Promise<void> {
+  if (isQueued) return running;
+  isQueued = true;
+  running = running
+    .then(() => {
+      isQueued = false;
+      return reconcile();
+    })
+    .catch(reportReminderFailure);
+  return running;
+}
+
+// Not tied to a screen, because a background sync can also find that the session has ended.
+useSession.subscribe(({ session }, before) => before.session && !session && void reconcileReminders());
