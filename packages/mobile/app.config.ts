@@ -31,6 +31,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     'expo-router',
+    'expo-background-task',
     'expo-font',
     'expo-localization',
     ['expo-notifications', { icon: './assets/glyph.png', color: '#6450c8' }],

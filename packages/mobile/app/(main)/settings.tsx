@@ -7,6 +7,7 @@ import { NotificationLines } from '@/components/reminders/NotificationLines';
 import { AccountLines } from '@/components/settings/AccountLines';
 import { DefaultReminderLine, DisplayNameLine } from '@/components/settings/ProfileLines';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { NotSavedLine } from '@/components/sync/NotSavedLine';
 import { space } from '@/theme/scale';
 
 export default function SettingsScreen(): ReactElement {
@@ -23,6 +24,7 @@ export default function SettingsScreen(): ReactElement {
         </SettingsGroup>
         <SettingsGroup title="Account">
           <RecentlyDeletedLine />
+          <NotSavedLine />
           <AccountLines />
         </SettingsGroup>
       </ScrollView>

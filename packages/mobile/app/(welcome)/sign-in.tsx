@@ -1,23 +1,11 @@
 import type { ReactElement } from 'react';
 import { Screen } from '@/components/common/Screen';
-import { CodeStep } from '@/components/sign-in/CodeStep';
-import { EmailStep } from '@/components/sign-in/EmailStep';
-import { useSignIn } from '@/hooks/mutations/useSignIn';
+import { SignInSteps } from '@/components/sign-in/SignInSteps';
 
 export default function SignInScreen(): ReactElement {
-  const { email, isCodeSent, sendCode, verify, changeEmail } = useSignIn();
   return (
     <Screen>
-      {isCodeSent ? (
-        <CodeStep
-          email={email}
-          onVerify={verify}
-          onResend={() => sendCode(email)}
-          onChangeEmail={changeEmail}
-        />
-      ) : (
-        <EmailStep email={email} onSend={sendCode} />
-      )}
+      <SignInSteps line="Say what's on your mind. Get tasks, events, notes and lists." />
     </Screen>
   );
 }

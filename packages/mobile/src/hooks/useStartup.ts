@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { FONT_FILES } from '@/lib/fonts';
 import { say } from '@/stores/notice.store';
 import { restoreSession, useSession } from '@/stores/session.store';
+import { useIsSignedIn } from './queries/useIsSignedIn';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -11,7 +12,7 @@ void SplashScreen.preventAutoHideAsync();
 export function useStartup(): { isReady: boolean; isSignedIn: boolean } {
   const [hasFonts, fontError] = useFonts(FONT_FILES);
   const isRestored = useSession((state) => state.isRestored);
-  const isSignedIn = useSession((state) => state.session !== null);
+  const isSignedIn = useIsSignedIn();
   const isReady = isRestored && (hasFonts || fontError !== null);
 
   useEffect(() => {

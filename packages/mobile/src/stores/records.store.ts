@@ -1,4 +1,4 @@
-import type { Profile } from '@organizer/shared';
+import type { Profile, SyncRequest, SyncResponse } from '@organizer/shared';
 import { create } from 'zustand';
 import { postSync } from '@/api/endpoints/sync';
 import { newId } from '@/lib/ids';
@@ -10,9 +10,11 @@ import type { Change } from './sync/tables';
 import { emptyView, type ReplicaView } from './sync/view';
 
 const DEVICE_ID_KEY = 'device-id';
+/** A weak signal takes far longer than this to time out. */
+const PATIENCE_MS = 4000;
 
 export interface RecordsState extends ReplicaView {
-  /** The last sync did not reach the server. */
+  /** The last sync did not reach the server, or it is slow to answer. */
   isOffline: boolean;
 }
 
@@ -30,12 +32,19 @@ async function loadDeviceId(): Promise<string> {
   return deviceId;
 }
 
+async function exchange(request: SyncRequest): Promise<SyncResponse> {
+  const patience = setTimeout(() => useRecords.setState({ isOffline: true }), PATIENCE_MS);
+  const response = await postSync(request).finally(() => clearTimeout(patience));
+  if (useRecords.getState().isOffline) useRecords.setState({ isOffline: false });
+  return response;
+}
+
 export async function openRecords(profile: Profile): Promise<void> {
   const replica = await Replica.open({
     profile,
     deviceId: await loadDeviceId(),
     storage,
-    exchange: postSync,
+    exchange,
     now: () => Date.now(),
     newId,
     publish: useRecords.setState,

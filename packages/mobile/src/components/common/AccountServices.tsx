@@ -1,5 +1,7 @@
 import { useJustSavedWatch } from '@/hooks/queries/useJustSaved';
 import { useReminders } from '@/hooks/useReminders';
+import { useWaitingInvite } from '@/hooks/sharing/useInvite';
+import { useSyncBanners } from '@/hooks/useSyncBanners';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
 /** The work that runs for as long as someone is signed in, whichever screen is open. */
@@ -7,5 +9,7 @@ export function AccountServices(): null {
   useSyncTriggers();
   useReminders();
   useJustSavedWatch();
+  useSyncBanners();
+  useWaitingInvite();
   return null;
 }

@@ -9,11 +9,12 @@ import { messageOf } from '@/lib/failure';
 import { Welcome } from './Welcome';
 
 interface EmailStepProps {
+  line: string;
   email: string;
   onSend: (email: string) => Promise<void>;
 }
 
-export function EmailStep({ email, onSend }: EmailStepProps): ReactElement {
+export function EmailStep({ line, email, onSend }: EmailStepProps): ReactElement {
   const { control, handleSubmit, setError, formState } = useForm({
     resolver: zodResolver(codeRequestSchema),
     defaultValues: { email },
@@ -22,7 +23,7 @@ export function EmailStep({ email, onSend }: EmailStepProps): ReactElement {
     onSend(values.email).catch((failure: unknown) => setError('email', { message: messageOf(failure) })),
   );
   return (
-    <Welcome title="Voice Organizer" line="Say what's on your mind. Get tasks, events, notes and lists.">
+    <Welcome title="Voice Organizer" line={line}>
       <Field
         control={control}
         name="email"

@@ -67,7 +67,6 @@ export class Replica {
 
   /** Sends the queue and pulls until both are empty. Run one at a time. */
   async sync(): Promise<void> {
-    this.show(await this.loadQueue());
     try {
       await this.drain();
     } catch (failure) {
@@ -85,6 +84,8 @@ export class Replica {
 
   private async drain(): Promise<void> {
     for (let hasMore = true; hasMore || this.outbox.waiting().length > 0;) {
+      // Another tab's earlier writes must go out ahead of this one's.
+      this.show(await this.loadQueue());
       const waiting = this.outbox.waiting();
       const response = await this.courier.trade(waiting, this.cache.held.place);
       const answered: Write[] = waiting.slice(0, response.outcomes.length);

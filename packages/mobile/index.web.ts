@@ -1,0 +1,4 @@
+import 'expo-router/entry';
+import { keepShellOffline } from './src/lib/offline-shell';
+
+keepShellOffline();
