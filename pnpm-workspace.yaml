@@ -11,3 +11,6 @@ ignoredBuiltDependencies:
   - prisma
   - protobufjs
   - unrs-resolver
+# Keeps list rows in reading order on the web, for the Tab key and screen readers.
+patchedDependencies:
+  '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch
