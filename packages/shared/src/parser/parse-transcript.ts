@@ -1,8 +1,14 @@
-import { casual } from 'chrono-node/en';
-import type { Card, ParseRequest, Span } from '../schemas/card.schema';
+import type { Card, ParseRequest } from '../schemas/card.schema';
 import { LIMITS } from '../schemas/limits';
-import { fromWall, MINUTE_MS, zoneOffset } from '../time/wall-clock';
-import { zoneOfPlace } from '../time/zones';
+import { toCards, wording } from './cards';
+import { splitClauses } from './clauses/split-clauses';
+import { dropFillers } from './fillers';
+import { isOtherLanguage } from './language';
+import { repairSlips } from './repairs';
+import { gatherThoughts } from './thoughts/gather-thoughts';
+import { listsOf } from './thoughts/listing';
+import { markDates } from './when/mark-dates';
+import { tokenize } from './words/tokenize';
 
 export class TranscriptTooLongError extends Error {
   constructor(length: number) {
@@ -13,49 +19,22 @@ export class TranscriptTooLongError extends Error {
   }
 }
 
-const titled = (text: string): string => {
-  const title = text.replace(/\s+/g, ' ').trim().slice(0, LIMITS.titleChars);
-  return title.charAt(0).toUpperCase() + title.slice(1);
-};
+const countryOf = (locale = 'en-US'): string =>
+  /[-_]([a-z]{2})\b/i.exec(locale)?.[1]?.toUpperCase() ?? (locale === 'en' ? 'US' : '');
 
-function readClause(clause: string, span: Span, request: ParseRequest): Card[] {
-  const things = request.into ? clause : /^\s*(?:buy|pick up|get) (.+)/i.exec(clause)?.[1];
-  const now = Date.parse(request.now);
-  const [date] = casual.parse(
-    clause,
-    { instant: new Date(now), timezone: zoneOffset(now, request.zone) / MINUTE_MS },
-    { forwardDate: true },
-  );
-  if (things && (request.into || !date)) {
-    const list = request.into ?? request.groceryList ?? 'Groceries';
-    const titles = things
-      .split(/,| and /)
-      .map(titled)
-      .filter(Boolean);
-    return titles.map((title) => ({ type: 'entry', title, list, listKind: 'grocery', span }));
-  }
-  if (!date) return [{ type: 'note', title: titled(clause), span }];
-  const [place = '', city = ''] = /(\w+) time\b/i.exec(clause) ?? [];
-  const zone = zoneOfPlace(city) ?? request.zone;
-  const [year, month, dayOfMonth, hour, minute] = (['year', 'month', 'day', 'hour', 'minute'] as const).map(
-    (part) => date.start.get(part) ?? 0,
-  ) as [number, number, number, number, number];
-  const day = new Date(Date.UTC(year, month - 1, dayOfMonth)).toISOString().slice(0, 10);
-  const title = titled(clause.replace(date.text, '').replace(place, '')) || titled(clause);
-  const type = /\b(meet|call|appointment)/i.test(clause) ? 'event' : 'task';
-  if (!date.start.isCertain('hour')) return [{ type, title, at: day, span }];
-  const at = fromWall({ day, minutes: hour * 60 + minute }, zone);
-  const until = type === 'event' ? new Date(at + 60 * MINUTE_MS).toISOString() : undefined;
-  return [{ type, title, at: new Date(at).toISOString(), until, zone, span }];
-}
-
-/** Turns what someone said or typed into cards for them to confirm. */
+/** Turns what someone said or typed into cards for them to confirm. docs/parser.md walks through the stages. */
 export function parseTranscript(request: ParseRequest): Card[] {
   const { text } = request;
   if (text.length > LIMITS.transcriptChars) throw new TranscriptTooLongError(text.length);
-  let start = 0;
-  return text.split(/([.!?](?:\s|$)|\n|\b(?:and also|then|plus)\b)/i).flatMap((clause, index) => {
-    const span = { start, end: (start += clause.length) };
-    return index % 2 === 0 && clause.trim() ? readClause(clause, span, request) : [];
-  });
+  const lists = listsOf(request);
+  const tokens = tokenize(text, request.pauses);
+  if (!lists.into && isOtherLanguage(tokens)) {
+    const whole = text.replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ').trim();
+    return [{ type: 'note', ...wording(whole), span: { start: 0, end: text.length } }];
+  }
+  const words = repairSlips(markDates(dropFillers(tokens)));
+  const clauses = splitClauses(words, lists.all, lists.into !== undefined);
+  const thoughts = gatherThoughts(clauses, lists);
+  const setting = { now: Date.parse(request.now), zone: request.zone, country: countryOf(request.locale) };
+  return toCards(thoughts, text, setting, lists.groceries);
 }

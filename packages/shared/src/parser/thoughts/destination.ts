@@ -1,0 +1,126 @@
+import type { ListKind } from '../../schemas/list.schema';
+import { foldText } from '../../text/fold';
+import { sentenceCase, textOf } from '../title';
+import { BEFORE_LIST_NAME, DESTINATION, HEADING } from '../vocabulary/destinations';
+import { ADDING, BUYING, NEEDING } from '../vocabulary/lead-ins';
+import { Gap, wordSet } from '../words/token';
+import { isFinite, isFunctionWord } from '../words/word-kind';
+import { countWords, type Match, type Words } from '../words/words';
+
+export interface ListRef {
+  name: string;
+  /** Left out for a list that does not exist yet, whose things decide. */
+  kind?: ListKind;
+}
+
+/** Where the speaker said that something goes. "The list" alone is `any`. */
+export type Place = 'calendar' | 'chores' | 'errands' | 'shopping' | 'notes' | 'any' | ListRef;
+
+export interface Destination {
+  start: number;
+  end: number;
+  place: Place;
+}
+
+const KINDS = ['calendar', 'chores', 'errands', 'shopping', 'notes'] as const;
+const LINKS = wordSet('to on onto in into under for from at');
+const VAGUE_NAME = /^(|current|new|usual|same|main|running|<when>)$/;
+const LONGEST_NAME = 5;
+
+const keyOf = (name: string): string =>
+  foldText(name)
+    .replace(/&/g, 'and')
+    .replace(/^(the|my|our) | list$/g, '')
+    .replace(/[^\p{L}\d]/gu, '')
+    .replace(/s$/, '');
+
+function listCalled(name: string, lists: ListRef[]): ListRef | undefined {
+  const key = keyOf(name);
+  return key === '' ? undefined : lists.find((list) => keyOf(list.name) === key);
+}
+
+/** One of the user's own lists, by its name alone or with "list" after it. */
+function ownListAt(words: Words, at: number, lists: ListRef[]): { list: ListRef; end: number } | undefined {
+  if (lists.length === 0) return undefined;
+  let found: { list: ListRef; end: number } | undefined;
+  let name = '';
+  for (
+    let end = at + 1;
+    end <= Math.min(at + LONGEST_NAME, words.length) && words.isUnbroken(at, end, Gap.Comma);
+    end++
+  ) {
+    name += ` ${words.tokens[end - 1]?.text}`;
+    const list = listCalled(name, lists);
+    if (list) found = { list, end };
+  }
+  return found;
+}
+
+function placeOf(words: Words, { parts, end }: Match, lists: ListRef[]): Place {
+  const kind = KINDS.find((name) => parts[name] !== undefined);
+  if (kind) return kind;
+  if (VAGUE_NAME.test(parts.name?.trim() ?? '')) return 'any';
+  const name = textOf(words.tokens.slice(end - 1 - countWords(parts.name), end - 1));
+  // "My packing list" finds "Beach packing", if no other list would do.
+  const alike = lists.filter((list) =>
+    foldText(list.name)
+      .split(' ')
+      .some((word) => keyOf(word) === keyOf(name)),
+  );
+  return (
+    listCalled(name, lists) ?? (alike.length === 1 ? alike[0] : undefined) ?? { name: sentenceCase(name) }
+  );
+}
+
+/** Finds "to my Costco list", "on the calendar" or "to Costco". */
+export function findDestination(words: Words, lists: ListRef[]): Destination | undefined {
+  for (let start = 0; start < words.length; start++) {
+    if (!LINKS.has(words.word(start))) continue;
+    const match = words.match(DESTINATION, start);
+    const own = ownListAt(words, words.skip(BEFORE_LIST_NAME, start), lists);
+    const after = own && words.word(own.end);
+    const endsPhrase =
+      own &&
+      (words.gap(own.end) > Gap.None ||
+        words.word(own.end - 1) === 'list' ||
+        isFunctionWord(after ?? '') ||
+        after === 'please' ||
+        !match);
+    if (own && endsPhrase && own.end >= (match?.end ?? 0) && !/^(from|at|for)$/.test(words.word(start)))
+      return { start, end: own.end, place: own.list };
+    if (match && words.isUnbroken(start, match.end, Gap.Comma))
+      return { start, end: match.end, place: placeOf(words, match, lists) };
+    if (own && own.end === words.length) return { start, end: own.end, place: own.list };
+  }
+  return undefined;
+}
+
+/** A destination that is said first: "Errands: …", "for Costco we need …". */
+export function headingAt(words: Words, start: number, lists: ListRef[]): Destination | undefined {
+  const match = words.match(HEADING, start);
+  const nameAt = words.skip(BEFORE_LIST_NAME, start);
+  const own = ownListAt(words, nameAt, lists);
+  const end = Math.max(match?.end ?? 0, own?.end ?? 0);
+  if (
+    end === 0 ||
+    !words.isUnbroken(start, end, Gap.Comma) ||
+    (isFinite(words.word(end)) && !/^(i|we)'/.test(words.word(end)))
+  )
+    return undefined;
+  const place = own?.end === end ? own.list : match && placeOf(words, match, lists);
+  const hasColon = words.tokens[end - 1]?.close.includes(':');
+  const isRequestNext = [ADDING, NEEDING, BUYING].some((request) => words.has(request, end));
+  const isNamedAsList = words.word(end - 1) === 'list' || place === 'errands' || place === 'shopping';
+  const isKnown = own?.end === end || (typeof place === 'string' && place !== 'any');
+  const hasVerbInName =
+    match?.end === end &&
+    nameAt === start &&
+    words.tokens
+      .slice(start, end)
+      .some(({ word }) => isFunctionWord(word) && !/^(to|for|of|my|the)$/.test(word));
+  const isHeading =
+    (hasColon && !hasVerbInName) ||
+    (nameAt > start && isRequestNext) ||
+    (isKnown && (isNamedAsList || words.gap(end) === Gap.Comma) && end < words.length);
+  return place && isHeading ? { start, end, place } : undefined;
+}
