@@ -15,10 +15,20 @@ datasource db {
 
 /// The revision counter of a user or a list. Every change to their rows holds this row's lock.
 model Scope {
-  id   String @id @db.Uuid
-  rev  Int
-  user User?
-  list List?
+  id        String    @id @db.Uuid
+  rev       Int
+  /// The `Moment` of its last change.
+  changedAt DateTime?
+  user      User?
+  list      List?
+}
+
+/// When a change was made. A device that names a moment which is not here has seen more than this database.
+model Moment {
+  id String   @id @db.Uuid
+  at DateTime
+
+  @@index([at])
 }
 
 model User {
@@ -198,9 +208,9 @@ model Invite {
   usedAt    DateTime?
   usedBy    String?   @db.Uuid
 
-  list    List  @relation(fields: [listId], references: [id], onDelete: Cascade)
-  creator User  @relation("made", fields: [createdBy], references: [id], onDelete: Cascade)
-  joiner  User? @relation("used", fields: [usedBy], references: [id], onDelete: SetNull)
+  list    List        @relation(fields: [listId], references: [id], onDelete: Cascade)
+  creator User        @relation("made", fields: [createdBy], references: [id], onDelete: Cascade)
+  joiner  User?       @relation("used", fields: [usedBy], references: [id], onDelete: SetNull)
   bars    InviteBar[]
 
   @@index([listId])

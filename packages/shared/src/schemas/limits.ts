@@ -12,5 +12,6 @@ export const LIMITS = {
   membersPerList: 20,
   inviteDays: 7,
   restoreDays: 30,
+  historyDays: 365,
   writesPerBatch: 200,
 } as const;

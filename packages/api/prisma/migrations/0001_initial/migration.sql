@@ -5,8 +5,17 @@ CREATE SCHEMA IF NOT EXISTS "public";
 CREATE TABLE "Scope" (
     "id" UUID NOT NULL,
     "rev" INTEGER NOT NULL,
+    "changedAt" TIMESTAMP(3),
 
     CONSTRAINT "Scope_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "Moment" (
+    "id" UUID NOT NULL,
+    "at" TIMESTAMP(3) NOT NULL,
+
+    CONSTRAINT "Moment_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -241,6 +250,9 @@ CREATE TABLE "socket_io_attachments" (
 
     CONSTRAINT "socket_io_attachments_pkey" PRIMARY KEY ("id")
 );
+
+-- CreateIndex
+CREATE INDEX "Moment_at_idx" ON "Moment"("at");
 
 -- CreateIndex
 CREATE UNIQUE INDEX "User_email_key" ON "User"("email");

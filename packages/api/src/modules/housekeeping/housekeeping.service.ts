@@ -46,6 +46,7 @@ export class HousekeepingService implements OnApplicationBootstrap, OnModuleDest
     await this.db.rateWindow.deleteMany({ where: { endsAt: daysAgo(0) } });
     await this.db.invite.deleteMany({ where: { expiresAt: daysAgo(EXPIRED_INVITE_DAYS) } });
     await this.db.session.deleteMany({ where: { lastUsedAt: daysAgo(IDLE_SESSION_DAYS) } });
+    await this.db.moment.deleteMany({ where: { at: daysAgo(LIMITS.historyDays) } });
     await this.db.outcome.deleteMany({ where: { createdAt: daysAgo(IDLE_SESSION_DAYS) } });
   }
 }

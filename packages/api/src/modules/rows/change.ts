@@ -83,8 +83,8 @@ export class Change {
   }
 
   /** Writes everything, and gives what is to be done once it is committed. */
-  async save(): Promise<Step[]> {
-    await this.saveHeads();
+  async save(now: Date): Promise<Step[]> {
+    await this.saveHeads(now);
     const notices: Step[] = [];
     for (const [kind, byId] of this.changed) {
       const rows = [...byId.values()];
@@ -97,14 +97,16 @@ export class Change {
     return [...this.effects, ...notices];
   }
 
-  private async saveHeads(): Promise<void> {
+  private async saveHeads(now: Date): Promise<void> {
     if (this.newScopes.length > 0) {
       const data = this.newScopes.map((id) => ({ id, rev: 0 }));
       const { count } = await this.tx.scope.createMany({ data, skipDuplicates: true });
       if (count < data.length) throw tryAgain();
     }
     await this.tx.$executeRaw`
-      UPDATE "Scope" SET rev = (${asJson(Object.fromEntries(this.heads))} ->> id::text)::int
+      WITH moment AS (INSERT INTO "Moment" (id, at) VALUES (gen_random_uuid(), ${now}) RETURNING at)
+      UPDATE "Scope"
+      SET rev = (${asJson(Object.fromEntries(this.heads))} ->> id::text)::int, "changedAt" = (SELECT at FROM moment)
       WHERE id = ANY(${[...this.heads.keys()]}::uuid[])`;
   }
 

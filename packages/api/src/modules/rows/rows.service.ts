@@ -1,5 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import type { RowKind, RowOf } from '@organizer/shared';
+import { Clock } from '../../common/clock';
 import { describeFailure } from '../../common/describe-failure';
 import { notFound, signedOut } from '../../common/refusal';
 import { Prisma } from '../../generated/client';
@@ -15,6 +16,7 @@ export class RowsService {
 
   constructor(
     private readonly db: DatabaseService,
+    private readonly clock: Clock,
     private readonly live: LiveGateway,
   ) {}
 
@@ -24,7 +26,7 @@ export class RowsService {
       const change = new Change(tx, this.live);
       const [held] = await change.lock(Prisma.sql`${[userId]}`);
       if (!held) throw signedOut();
-      return { result: await work(change), effects: await change.save() };
+      return { result: await work(change), effects: await change.save(this.clock.date()) };
     });
     // The change is stored, so a failed notice must not make it look refused.
     const report = (error: unknown): void => this.logger.error(describeFailure(error));

@@ -31,6 +31,8 @@ function groupByKind(page: Found[]): Rows {
 
 @Injectable()
 export class PullService {
+  pageRows = PAGE_ROWS;
+
   constructor(private readonly db: DatabaseService) {}
 
   /**
@@ -38,8 +40,8 @@ export class PullService {
    * and no row above its counter is sent, so a change that commits meanwhile falls to the next pull.
    */
   async pull(userId: string, cursor: Cursor): Promise<Omit<SyncResponse, 'outcomes'>> {
-    const heads = await this.db.$queryRaw<{ id: string; rev: number }[]>`
-      SELECT id, rev FROM "Scope" WHERE id = ANY(${scopesOf(userId)})`;
+    const heads = await this.db.$queryRaw<{ id: string; rev: number; changedAt: Date | null }[]>`
+      SELECT id, rev, "changedAt" FROM "Scope" WHERE id = ANY(${scopesOf(userId)})`;
     const spans = heads.map(({ id, rev }): Span => {
       const seen = cursor[id] ?? 0;
       return { id, head: rev, seen: seen <= rev ? seen : 0 };
@@ -48,14 +50,18 @@ export class PullService {
     const found = await Promise.all(ROW_KINDS.map((kind) => this.read(kind, userId, behind)));
     const changes = found.flat().sort(inPageOrder);
 
-    const next = changes[PAGE_ROWS];
+    const next = changes[this.pageRows];
     const reached = ({ id, seen, head }: Span): number => {
       if (!next || id < next.scopeId) return head;
       return id === next.scopeId ? next.row.rev - 1 : seen;
     };
     return {
-      rows: groupByKind(changes.slice(0, PAGE_ROWS)),
+      rows: groupByKind(changes.slice(0, this.pageRows)),
       cursor: Object.fromEntries(spans.map((span) => [span.id, reached(span)])),
+      witness: heads
+        .flatMap(({ changedAt }) => changedAt?.toISOString() ?? [])
+        .sort()
+        .at(-1),
       hasMore: next !== undefined,
       listIds: spans.map(({ id }) => id).filter((id) => id !== userId),
     };
@@ -64,7 +70,7 @@ export class PullService {
   private async read(kind: RowKind, userId: string, behind: Span[]): Promise<Found[]> {
     const spans = behind.filter(({ id }) => (id === userId) === (ROW_TABLES[kind].scopeKind === 'user'));
     if (spans.length === 0) return [];
-    const limit = Prisma.raw(`LIMIT ${PAGE_ROWS + 1}`);
+    const limit = Prisma.raw(`LIMIT ${this.pageRows + 1}`);
     // A purged row only tells a device that was long away to drop its copy; a new device has none.
     const rows = await selectRows(
       this.db,

@@ -17,6 +17,7 @@ import { ROW_KINDS } from '../rows/row-tables';
 import { RowsService } from '../rows/rows.service';
 import type { Edit } from '../writes/batch';
 import { type Apply, WritesService } from '../writes/writes.service';
+import { HistoryService } from './history.service';
 import { PullService } from './pull.service';
 
 type Received = { opId: string } & ({ edit: Edit } | { edit?: undefined; fault: string });
@@ -49,10 +50,12 @@ export class SyncService {
     private readonly rows: RowsService,
     private readonly writes: WritesService,
     private readonly pulls: PullService,
+    private readonly history: HistoryService,
   ) {}
 
-  async sync(userId: string, { writes, sentAt, cursor }: SyncRequest): Promise<SyncResponse> {
+  async sync(userId: string, { writes, sentAt, cursor, witness }: SyncRequest): Promise<SyncResponse> {
     const now = this.clock.now();
+    await this.history.check(witness);
     const received = writes.map((write) => receive(write, sentAt, now));
     const outcomes =
       received.length === 0
@@ -61,7 +64,7 @@ export class SyncService {
     const page = await this.pulls.pull(userId, cursor);
     const edits = received.flatMap(({ edit }) => edit ?? []);
     for (const kind of ROW_KINDS) await this.addWritten(userId, kind, edits, page.rows);
-    return { outcomes, ...page };
+    return { outcomes, ...page, serverTime: this.clock.date().toISOString() };
   }
 
   /** Applies the writes that have no stored outcome yet, in order, and stores theirs. */

@@ -1,0 +1,26 @@
+import { HttpStatus, Injectable } from '@nestjs/common';
+import { DAY_MS, LIMITS } from '@organizer/shared';
+import { Clock } from '../../common/clock';
+import { Refusal } from '../../common/refusal';
+import { DatabaseService } from '../database/database.service';
+
+@Injectable()
+export class HistoryService {
+  constructor(
+    private readonly db: DatabaseService,
+    private readonly clock: Clock,
+  ) {}
+
+  /**
+   * Refuses a device that has seen a change which this database lacks, as after a restore from a backup.
+   * Its cursor cannot show that, because the counters climb past it again as others write.
+   */
+  async check(witness: string | undefined): Promise<void> {
+    if (witness === undefined) return;
+    const at = new Date(witness);
+    if (await this.db.moment.findFirst({ where: { at }, select: { id: true } })) return;
+    const isSwept = at < this.clock.date(-LIMITS.historyDays * DAY_MS);
+    if (!isSwept)
+      throw new Refusal(HttpStatus.CONFLICT, 'history_lost', 'The server was restored from a backup.');
+  }
+}
