@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const TESTS = ['**/__tests__/**', '**/test/**', '**/__mocks__/**', 'e2e/**', 'bench/**'];
+const TESTS = ['**/__tests__/**', '**/test/**', '**/__mocks__/**', 'e2e/**', 'simulation/**', 'bench/**'];
 
 const throughIndex = {
   regex: '^@organizer/shared/|\\.\\./shared/',

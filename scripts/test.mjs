@@ -15,6 +15,7 @@ step('Types', 'typecheck');
 step('Lint', 'lint');
 step('Rules and parser', '--filter', '@organizer/shared', 'test');
 step('API', '--filter', '@organizer/api', 'test');
+step('Sync: the app against the API', 'test:sync');
 step('App on the iOS and Android presets', '--filter', '@organizer/mobile', 'test');
 buildWebApp();
 installBrowser();
