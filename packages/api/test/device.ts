@@ -149,6 +149,7 @@ export class Device {
 export async function join(owner: Device, guest: Device, listId: string) {
   const { token } = await owner.must('POST', `/lists/${listId}/invites`);
   await guest.must('POST', `/invites/${token}/accept`);
+  return token;
 }
 
 /** One server for the tests of a file, which keep apart by using accounts of their own. */
