@@ -5,9 +5,12 @@ import {
   nextOccurrence,
   postponed,
   retimed,
+  shownTiming,
   toWall,
   type Item,
   type ItemFields,
+  type ItemType,
+  type List,
   type Occurrence,
   type Timing,
 } from '@organizer/shared';
@@ -80,11 +83,23 @@ export function snoozeItem(item: Item, minutes: number, onUndo?: () => void): vo
   act([[item, { snoozedUntil: new Date(until).toISOString() }]], message, onUndo);
 }
 
-export function editItem(item: Item, fields: Partial<ItemFields>): Promise<boolean> {
-  return commit([itemEdit(item, fields)]);
+/** Typing that is saved a moment after a delete must not bring the item back. */
+export function rewordItem(id: string, words: Partial<Pick<ItemFields, 'title' | 'body'>>): void {
+  const isDeleted = useRecords.getState().tables.item.get(id)?.deletedAt !== null;
+  void commit([edit('item', id, isDeleted ? { ...words, deleted: true } : words)]);
 }
 
-export function retimeItem(item: Item, timing: Timing, type = item.type): Promise<boolean> {
-  const schedule = retimed({ ...item, type }, timing, Date.now(), homeZone());
-  return editItem(item, type === item.type ? schedule : { ...schedule, type });
+export function retimeItem(item: Item, timing: Timing): void {
+  void commit([itemEdit(item, retimed(item, timing, Date.now(), homeZone()))]);
+}
+
+/** A note has no date, so this can drop one; Undo brings it back. */
+export function retypeItem(item: Item, type: ItemType): void {
+  const [now, zone] = [Date.now(), homeZone()];
+  const schedule = retimed({ ...item, type }, shownTiming(item, now, zone), now, zone);
+  act([[item, { ...schedule, type }]], `Now ${type === 'event' ? 'an' : 'a'} ${type}`);
+}
+
+export function fileItem(item: Item, list: Pick<List, 'id' | 'name'> | null): void {
+  act([[item, { listId: list?.id ?? null }]], list ? `Moved to ${list.name}` : 'Taken off the list');
 }

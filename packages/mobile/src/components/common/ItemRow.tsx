@@ -15,7 +15,6 @@ interface ItemRowProps {
   isDone?: boolean;
   /** Makes a task's circle a checkbox. */
   onToggle?: () => void;
-  onOpen?: () => void;
 }
 
 /** A stored item, which opens on a tap. It goes inside a `CardRow`. */
@@ -24,7 +23,6 @@ export function ItemRow({
   detail,
   isDone = item.status === 'done',
   onToggle,
-  onOpen = () => openItem(item.id),
 }: ItemRowProps): ReactElement {
   const listName = useListName(item.listId);
   const isPending = useIsPending(item);
@@ -43,7 +41,7 @@ export function ItemRow({
           <Icon name={icon} size={ROW_ICON_SIZE} color={isDone ? 'accent' : 'secondText'} />
         </Tap>
       )}
-      <Tap onPress={onOpen} style={styles.opener}>
+      <Tap onPress={() => openItem(item.id)} style={styles.opener}>
         <RowContent
           icon={isCheckbox ? undefined : icon}
           title={item.title}

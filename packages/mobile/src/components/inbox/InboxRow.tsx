@@ -4,7 +4,6 @@ import { ItemRow } from '@/components/common/ItemRow';
 import { useItemActions } from '@/hooks/mutations/useItemActions';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { formatTiming } from '@/lib/format-timing';
-import { openItem } from '@/lib/navigation';
 import { SwipeRow } from './SwipeRow';
 
 interface InboxRowProps {
@@ -23,15 +22,7 @@ export const InboxRow = memo(function InboxRow({ item, isDone, now, onToggle }: 
   const remove = useCallback(() => deleteItem(item), [deleteItem, item]);
   return (
     <SwipeRow doneLabel={isDone ? 'Not done' : 'Done'} onDone={toggle} onDelete={remove}>
-      {(unlessSwiped) => (
-        <ItemRow
-          item={item}
-          detail={detail}
-          isDone={isDone}
-          onToggle={unlessSwiped(toggle)}
-          onOpen={unlessSwiped(() => openItem(item.id))}
-        />
-      )}
+      <ItemRow item={item} detail={detail} isDone={isDone} onToggle={toggle} />
     </SwipeRow>
   );
 });

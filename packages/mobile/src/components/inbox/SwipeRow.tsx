@@ -10,14 +10,11 @@ import { space } from '@/theme/scale';
 const STARTS_AT = 16;
 const ACTS_AT = 96;
 
-type Action = () => void;
-
 interface SwipeRowProps {
   doneLabel: string;
-  onDone: Action;
-  onDelete: Action;
-  /** A browser ends a swipe with a click on the row; taps wrapped in `unlessSwiped` ignore that one. */
-  children: (unlessSwiped: (tap: Action) => Action) => ReactNode;
+  onDone: () => void;
+  onDelete: () => void;
+  children: ReactNode;
 }
 
 /** Right for done, left for delete. The row acts on release and never stays open, so it is safe to recycle. */
@@ -25,7 +22,7 @@ export function SwipeRow({ doneLabel, onDone, onDelete, children }: SwipeRowProp
   const styles = useStyles();
   const [offset] = useState(() => new Animated.Value(0));
   const [side, setSide] = useState<'done' | 'delete' | null>(null);
-  const drag = useRef({ isOn: false, isFarEnough: false });
+  const wasFarEnough = useRef(false);
 
   const pan = useMemo(
     () =>
@@ -35,8 +32,8 @@ export function SwipeRow({ doneLabel, onDone, onDelete, children }: SwipeRowProp
         .failOffsetY([-STARTS_AT, STARTS_AT])
         .onUpdate(({ translationX }) => {
           const isFarEnough = Math.abs(translationX) >= ACTS_AT;
-          if (isFarEnough !== drag.current.isFarEnough) feelTick();
-          drag.current = { isOn: true, isFarEnough };
+          if (isFarEnough !== wasFarEnough.current) feelTick();
+          wasFarEnough.current = isFarEnough;
           offset.setValue(translationX);
           setSide(translationX > 0 ? 'done' : 'delete');
         })
@@ -46,7 +43,7 @@ export function SwipeRow({ doneLabel, onDone, onDelete, children }: SwipeRowProp
         .onFinalize(() => {
           offset.setValue(0);
           setSide(null);
-          setTimeout(() => (drag.current = { isOn: false, isFarEnough: false }));
+          wasFarEnough.current = false;
         }),
     [offset, onDone, onDelete],
   );
@@ -66,7 +63,7 @@ export function SwipeRow({ doneLabel, onDone, onDelete, children }: SwipeRowProp
       )}
       <GestureDetector gesture={pan} touchAction="pan-y">
         <Animated.View style={[styles.front, { transform: [{ translateX: offset }] }]}>
-          {children((tap) => () => !drag.current.isOn && tap())}
+          {children}
         </Animated.View>
       </GestureDetector>
     </View>

@@ -9,17 +9,21 @@ const BUTTONS = { done: 'Done', snooze: `Snooze ${SNOOZE_MINUTES} min` } satisfi
   Record<AnswerKind, string>
 >;
 
-/** Android 13 shows no permission prompt until a channel exists. Returns false when the user has muted it. */
-async function setUp(): Promise<boolean> {
+let hasButtons = false;
+
+async function setUpButtons(): Promise<void> {
+  if (hasButtons) return;
+  // A button that does not open the app is lost on iOS when the app is not running.
+  const options = { opensAppToForeground: true };
   await Notifications.setNotificationCategoryAsync(
     CATEGORY,
-    // A button that does not open the app is lost on iOS when the app is not running.
-    Object.entries(BUTTONS).map(([identifier, buttonTitle]) => ({
-      identifier,
-      buttonTitle,
-      options: { opensAppToForeground: true },
-    })),
+    Object.entries(BUTTONS).map(([identifier, buttonTitle]) => ({ identifier, buttonTitle, options })),
   );
+  hasButtons = true;
+}
+
+/** Android 13 shows no permission prompt until a channel exists. Returns false when the user has muted it. */
+async function setUpChannel(): Promise<boolean> {
   if (Platform.OS !== 'android') return true;
   const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
@@ -32,7 +36,7 @@ export const notifier: Notifier = {
   ringsInPage: false,
 
   async permission() {
-    const isChannelOn = await setUp();
+    const [isChannelOn] = await Promise.all([setUpChannel(), setUpButtons()]);
     // Android reports "denied" before it has ever asked, and `granted` even when notifications are switched off.
     const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
     if (status === Notifications.PermissionStatus.GRANTED) return isChannelOn ? 'granted' : 'denied';

@@ -4,7 +4,9 @@ import { firstFew, inOrder, type GroupName, type Groups, type Placed } from './g
 export type HeadedGroup = Exclude<GroupName, 'earlier'>;
 
 /** How many rows a group shows before it folds the rest: together, about one screen. */
-const FIRST_ROWS: Record<GroupName, number> = { today: 4, earlier: 0, upcoming: 2, undated: 3, notes: 2 };
+const FIRST_ROWS: Record<GroupName, number> = { today: 3, earlier: 0, upcoming: 2, undated: 2, notes: 1 };
+/** An Inbox with no more rows than this fits on the screen as it is. */
+const FEW_ROWS = 8;
 
 type CardContent =
   | { kind: 'item'; item: Item; group: GroupName }
@@ -30,6 +32,9 @@ function visibleRows(all: Placed[], count: number, justSaved: ReadonlySet<string
   return inOrder([...new Set([...(count === 0 ? [] : firstFew(all, count)), ...saved])]);
 }
 
+const rowCount = ({ today, upcoming, undated, notes }: Groups): number =>
+  today.length + upcoming.length + undated.length + notes.length;
+
 function groupContent(groups: Groups, group: GroupName, { expanded, justSaved }: InboxView): CardContent[] {
   const all = groups[group];
   const toRows = (rows: Placed[]): CardContent[] => rows.map(({ item }) => ({ kind: 'item', item, group }));
@@ -43,7 +48,7 @@ function groupContent(groups: Groups, group: GroupName, { expanded, justSaved }:
     return [fold, { kind: 'move-earlier', tasks: all.map(({ item }) => item) }, ...toRows(inOrder(all))];
   }
   // A line that says "1 more" would take the room of the row that it hides.
-  if (hidden <= 1) return toRows(inOrder(all));
+  if (hidden <= 1 || rowCount(groups) <= FEW_ROWS) return toRows(inOrder(all));
   const fold: CardContent = { kind: 'more', group, count: hidden, isOpen };
   if (!isOpen) return [...toRows(few), fold];
   // The fold stays where it was tapped, so that a second tap closes it again.
@@ -58,7 +63,7 @@ function keyOf(content: CardContent): string {
 
 /** Empty when there is nothing open at all. Today is there otherwise, even when it is clear. */
 export function inboxLines(groups: Groups, view: InboxView): InboxLine[] {
-  if (Object.values(groups).every((group) => group.length === 0)) return [];
+  if (rowCount(groups) + groups.earlier.length === 0) return [];
   return (['today', 'upcoming', 'undated', 'notes'] as const).flatMap((group): InboxLine[] => {
     const parts: GroupName[] = group === 'today' ? ['today', 'earlier'] : [group];
     const count = groups[group].length;
