@@ -21,6 +21,11 @@
       #root {
         display: flex;
       }
+      textarea[enterkeyhint='next']::placeholder {
+        overflow: hidden;
+        white-space: nowrap;
+        text-overflow: ellipsis;
+      }
     </style>
   </head>
   <body>

@@ -27,6 +27,7 @@ export function AddBar({ list }: { list: List }): ReactElement {
     input.current?.focus();
   };
   if (spoken.isListening) return <SpokenEntries list={list} spoken={spoken} />;
+  const submitting = submitOnEnter(() => add(), text);
   const label = `Add to ${list.name}`;
   return (
     <>
@@ -44,8 +45,8 @@ export function AddBar({ list }: { list: List }): ReactElement {
           multiline
           textAlignVertical="center"
           enterKeyHint="next"
-          {...submitOnEnter(() => add(), text)}
-          style={styles.input}
+          {...submitting}
+          style={[styles.input, submitting.style]}
         />
         {text.trim() ? (
           <Mic label="Add" icon="arrow-up" size="field" onPress={() => addAndCarryOn()} />

@@ -22,7 +22,7 @@ export function BasketHeading({ list, arrangement, toggleBasket }: BasketHeading
       title={KINDS[list.kind].basket}
       fold={{ isFolded: !arrangement.isBasketOpen, count, onToggle: toggleBasket }}
     >
-      {arrangement.isBasketOpen && (
+      {arrangement.isBasketOpen && arrangement.groups.length > 0 && (
         <Button
           variant="link"
           label="Clear ticked"
@@ -36,13 +36,19 @@ export function BasketHeading({ list, arrangement, toggleBasket }: BasketHeading
 
 /** Stands where the rows were once all are in the basket. When more arrive it fades but keeps its room. */
 export function Finish({ list }: { list: List }): ReactElement {
-  const { open } = useEntryCounts(list.id);
+  const { open, ticked } = useEntryCounts(list.id);
   return (
     <View aria-hidden={open > 0} style={[styles.finish, open > 0 && styles.unseen]}>
       <Icon name="checkmark-done" size={40} color="accent" />
       <Text variant="bar" strong centered>
         That’s everything
       </Text>
+      <Button
+        variant="link"
+        label="Clear ticked"
+        disabled={open > 0 || ticked === 0}
+        onPress={() => clearTicked(list)}
+      />
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { capitalized, partsOf } from '@/hooks/queries/useLists';
+import { capitalized, inSentence, partsOf } from '@/hooks/queries/useLists';
 
 interface EntryWordsProps {
   text: string;
@@ -26,7 +26,7 @@ export function EntryWords({
       style={[styles.words, isStruck && styles.struck]}
     >
       {amount === null ? name : capitalized(name)}
-      {amount !== null && <Text variant="detail" color="thirdText">{`  ${amount}`}</Text>}
+      {amount !== null && <Text variant="detail" color="thirdText">{`  ${inSentence(amount)}`}</Text>}
     </Text>
   );
 }

@@ -11,6 +11,8 @@ import { useProfile } from '@/hooks/queries/useProfile';
 import { size, space } from '@/theme/scale';
 import { KINDS } from './kinds';
 
+const SPEECH_NOTE = 'Spoken groceries go here';
+
 interface ListCardProps {
   list: List;
   takesSpeech: boolean;
@@ -25,12 +27,11 @@ export function ListCard({ list, takesSpeech, ...edges }: ListCardProps): ReactE
   const details = [
     open > 0 ? `${open} left` : ticked > 0 ? 'All done' : 'Empty',
     others.length > 0 && `With ${fewNames(others.map(({ displayName }) => displayName || 'someone'))}`,
-    takesSpeech && 'Spoken groceries go here',
   ].filter(Boolean);
   return (
     <CardRow {...edges}>
       <Tap
-        aria-label={[list.name, ...details].join(', ')}
+        aria-label={[list.name, ...details, ...(takesSpeech ? [SPEECH_NOTE] : [])].join(', ')}
         onPress={() => router.navigate(`/list/${list.id}`)}
         style={styles.row}
       >
@@ -40,6 +41,11 @@ export function ListCard({ list, takesSpeech, ...edges }: ListCardProps): ReactE
           <Text variant="detail" color="thirdText">
             {details.join(' · ')}
           </Text>
+          {takesSpeech && (
+            <Text variant="detail" color="accent">
+              {SPEECH_NOTE}
+            </Text>
+          )}
         </View>
         <Icon name="chevron-forward" size={18} color="thirdText" />
       </Tap>

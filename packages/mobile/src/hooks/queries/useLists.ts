@@ -53,4 +53,4 @@ export function useAislesInUse(list: List): Aisle[] {
 
 export { aislesOf } from '@/stores/lists/order';
 export { aisleOfEntry, partsOf } from '@/stores/lists/things';
-export { capitalized, fewNames } from '@/stores/lists/wording';
+export { capitalized, fewNames, inSentence } from '@/stores/lists/wording';

@@ -13,6 +13,9 @@ export function fewNames(names: string[]): string {
 
 export const capitalized = (text: string): string => text.charAt(0).toUpperCase() + text.slice(1);
 
+/** Only the capital that opens an entry goes: "eggs", but "BBQ sauce" and "Ben & Jerry's". */
+export const inSentence = (text: string): string => (/^.[^A-Z]*$/.test(text) ? text.toLowerCase() : text);
+
 const thingName = ({ text }: { text: string }): string => capitalized(partsOf(text).name);
 
 export function additionNotice(entries: PlannedEntry[], listName: string): string {
@@ -29,7 +32,7 @@ export function additionNotice(entries: PlannedEntry[], listName: string): strin
     ...named(having('already-there'), 'already on the list'),
     ...named(
       amounts,
-      `already on the list, ${onlyAmount ? `now ${partsOf(onlyAmount.text).amount}` : 'amounts changed'}`,
+      `already on the list, ${onlyAmount ? `now ${inSentence(partsOf(onlyAmount.text).amount ?? '')}` : 'amounts changed'}`,
     ),
   ].join('. ');
 }
@@ -41,9 +44,7 @@ export function arrivalNotice(arrivals: Entry[], list: List, userId: string): st
   const people = [...new Set(theirs.map(({ addedBy }) => addedBy))].map(
     (id) => list.members.find((member) => member.userId === id)?.displayName || 'Someone',
   );
-  // Only the capital that opens an entry goes: "eggs", but "BBQ sauce" and "Ben & Jerry's".
-  const inSentence = ({ text }: Entry): string => (/^.[^A-Z]*$/.test(text) ? text.toLowerCase() : text);
-  return `${fewNames(people)} added ${fewNames(theirs.map(inSentence))}`;
+  return `${fewNames(people)} added ${fewNames(theirs.map(({ text }) => inSentence(text)))}`;
 }
 
 /** What is still open, as a message for someone without the app. */
