@@ -4,6 +4,7 @@ export const LIMITS = {
   titleChars: 200,
   bodyChars: 5000,
   entryChars: 200,
+  pastedLines: 1000,
   listNameChars: 60,
   displayNameChars: 60,
   recordingSec: 120,

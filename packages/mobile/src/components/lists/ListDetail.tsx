@@ -1,12 +1,16 @@
 import type { List } from '@organizer/shared';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/common/Screen';
 import { TopBar } from '@/components/common/TopBar';
+import { ListSharing } from '@/components/sharing/ListSharing';
+import { LastUpdated } from '@/components/sync/LastUpdated';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { useArrangement } from '@/hooks/lists/useArrangement';
 import { useListNews } from '@/hooks/lists/useListNews';
 import { useEntry } from '@/hooks/queries/useLists';
+import { space } from '@/theme/scale';
 import { AddBar } from './AddBar';
 import { EntryList } from './EntryList';
 import { EntrySheet } from './EntrySheet';
@@ -27,7 +31,9 @@ export function ListDetail({ list }: { list: List }): ReactElement {
   );
   return (
     <Screen footer={footer}>
-      <TopBar title={list.name} />
+      <TopBar title={list.name}>
+        <ListSharing list={list} />
+      </TopBar>
       <ListProgress list={list} arrangement={arrangement} tidy={tidy}>
         <IconButton icon="ellipsis-horizontal" label="List options" onPress={() => setMenuOpen(true)} />
       </ListProgress>
@@ -38,6 +44,9 @@ export function ListDetail({ list }: { list: List }): ReactElement {
         isEditing={isEditing}
         onOptions={setChosenId}
       />
+      <View style={styles.floating}>
+        <LastUpdated style={styles.atEnd} />
+      </View>
       {isMenuOpen && (
         <ListSheet list={list} onEditEntries={() => setEditing(true)} onClose={() => setMenuOpen(false)} />
       )}
@@ -52,3 +61,15 @@ export function ListDetail({ list }: { list: List }): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Over the rows and away from their words, so that losing the signal moves and hides nothing.
+  floating: {
+    position: 'absolute',
+    left: space.gutter,
+    right: space.gutter,
+    bottom: space.xs,
+    pointerEvents: 'none',
+  },
+  atEnd: { alignSelf: 'flex-end' },
+});

@@ -2,6 +2,7 @@ import { timingOf } from '@organizer/shared';
 import type { ReactElement } from 'react';
 import { ItemRow } from '@/components/common/ItemRow';
 import { CardRow } from '@/components/ui/CardRow';
+import { useItemActions } from '@/hooks/mutations/useItemActions';
 import { useFiledItem } from '@/hooks/queries/useLists';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { useToday } from '@/hooks/useNow';
@@ -18,11 +19,16 @@ export function PrivateItem({ id, ...edges }: PrivateItemProps): ReactElement | 
   const item = useFiledItem(id);
   const { homeZone } = useProfile();
   const today = useToday();
+  const { completeItem, reopenItem } = useItemActions();
   if (!item) return null;
   return (
     <CardRow {...edges}>
       {/* The list's own name on each row would say nothing here. */}
-      <ItemRow item={{ ...item, listId: null }} detail={formatTiming(timingOf(item), { homeZone, today })} />
+      <ItemRow
+        onToggle={() => (item.status === 'done' ? reopenItem(item) : completeItem(item))}
+        item={{ ...item, listId: null }}
+        detail={formatTiming(timingOf(item), { homeZone, today })}
+      />
     </CardRow>
   );
 }

@@ -18,12 +18,12 @@ export function pastThings(entries: readonly Entry[]): PastThing[] {
     .map((name) => ({ name, folded: ` ${foldText(name)}` }));
 }
 
-/** The past things with a word that starts as `typed` does. An amount typed before it is kept: "2 mi" gives "2 milk". */
+/** The past things with a word that starts as `typed` does. A count is kept: "2 mi" gives "2 Milk". */
 export function suggest(past: PastThing[], typed: string): string[] {
-  const { name, amount } = partsOf(typed);
+  const [, count = '', name = ''] = /^\s*(\d+ )?(.*)$/s.exec(typed) ?? [];
   const start = ` ${foldText(name)}`;
   return past
     .filter(({ folded }) => folded.includes(start))
     .slice(0, SUGGESTIONS_SHOWN)
-    .map((thing) => (amount ? `${amount} ${thing.name}` : thing.name));
+    .map((thing) => count + thing.name);
 }
