@@ -1,8 +1,9 @@
 import { relative } from 'node:path';
 import express, { type Router } from 'express';
+import precompressed from 'express-static-gzip';
 import helmet from 'helmet';
 
-const HASHED_NAME = /[.-][\da-f]{20,}(@\dx)?\.\w+$/;
+const HASHED_NAME = /[.-][\da-f]{20,}(@\dx)?\.\w+(\.br)?$/;
 const GOOGLE_SIGN_IN = 'https://accounts.google.com/gsi/';
 
 export const securityHeaders = helmet({
@@ -28,13 +29,17 @@ export const securityHeaders = helmet({
 
 /** Serves the web build. Any other page address gets its shell, whose router takes it from there. */
 export function webApp(folder: string): Router {
-  const files = express.static(folder, {
-    // Expo keeps fonts under their path in the workspace, which has `.pnpm` in it.
-    dotfiles: 'allow',
-    redirect: false,
-    setHeaders(response, path) {
-      const isHashed = HASHED_NAME.test(relative(folder, path));
-      response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+  const files = precompressed(folder, {
+    enableBrotli: true,
+    orderPreference: ['br'],
+    serveStatic: {
+      // Expo keeps libraries' assets under their path in the workspace, which has `.pnpm` in it.
+      dotfiles: 'allow',
+      redirect: false,
+      setHeaders(response, path) {
+        const isHashed = HASHED_NAME.test(relative(folder, path));
+        response.setHeader('Cache-Control', isHashed ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
     },
   });
   return express

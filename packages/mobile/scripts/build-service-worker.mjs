@@ -3,9 +3,8 @@ import { generateSW } from 'workbox-build';
 
 const { warnings } = await generateSW({
   globDirectory: 'dist',
-  // Expo keeps fonts under their path in the workspace, with `node_modules` and `.pnpm` in it.
-  globPatterns: ['**/*.{html,js,css,ttf,woff2,png,ico,wav,mp3}', '**/.pnpm/**/*.{ttf,woff2,png}'],
-  globIgnores: [],
+  // Libraries' own images and whole fonts are exported too, but no screen loads them.
+  globPatterns: ['**/*.{html,js,css,woff2,png,ico,wav}'],
   maximumFileSizeToCacheInBytes: 20_000_000,
   // These files are named by their content, so the browser's own copy spares a second download.
   dontCacheBustURLsMatching: /[.-][\da-f]{20,}(@\dx)?\.\w+$/,

@@ -7,3 +7,8 @@ declare module '*.wav' {
   const assetId: number;
   export default assetId;
 }
+
+declare module '*.woff2' {
+  const assetId: number;
+  export default assetId;
+}
