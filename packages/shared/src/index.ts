@@ -12,6 +12,7 @@ export * from './schemas/list.schema';
 export * from './schemas/sync.schema';
 export * from './text/fold';
 export * from './time/wall-clock';
+export * from './rules/agenda';
 export * from './rules/derived-ids';
 export * from './rules/reminder';
 export * from './rules/repeat';

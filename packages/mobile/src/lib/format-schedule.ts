@@ -26,7 +26,7 @@ function nameZone(instant: number, zone: string): string {
 }
 
 /** "2–3 PM", "11:30 AM–1 PM" or "14:00–15:00". */
-function formatClockRange(from: number, to: number): string {
+export function formatClockRange(from: number, to: number): string {
   const brief = (minutes: number): string => formatClock(minutes).replace(/:00(?=\s[AP]\.?M)/i, '');
   const [first, last] = [brief(from), brief(to)];
   const half = /\s[AP]\.?M\.?$/i.exec(last)?.[0];

@@ -41,3 +41,8 @@ export function formatNearDay(day: string, today: string): string {
 
 /** "Thu" */
 export const formatWeekday = (day: string): string => format('weekday', Date.parse(day));
+
+/** "Thu, Jan 7 to Wed, Jan 13", or the one date when both are the same. */
+export function formatDateRange(first: string, last: string, today: string): string {
+  return [...new Set([first, last])].map((day) => formatDate(day, today)).join(' to ');
+}
