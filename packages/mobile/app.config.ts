@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties } from 'expo/config-plugins';
+import { withGoogleServices } from './google-services';
 import { version } from './package.json';
 
 const APP_ID = process.env.APP_ID ?? 'app.voicetaskorganizer';
@@ -50,7 +51,7 @@ const config: ExpoConfig = {
 };
 
 // Android's default of 6 MB for AsyncStorage holds fewer than 10,000 items.
-export default withGradleProperties(config, (gradle) => {
+export default withGradleProperties(withGoogleServices(config), (gradle) => {
   const key = 'AsyncStorage_db_size_in_MB';
   const others = gradle.modResults.filter((line) => line.type !== 'property' || line.key !== key);
   gradle.modResults = [...others, { type: 'property', key, value: '200' }];

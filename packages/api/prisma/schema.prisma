@@ -69,6 +69,7 @@ model Session {
 
   user         User          @relation(fields: [userId], references: [id], onDelete: Cascade)
   deviceTokens DeviceToken[]
+  exportLink   ExportLink?
 
   @@index([userId])
 }
@@ -82,6 +83,15 @@ model DeviceToken {
   session Session @relation(fields: [sessionId], references: [id], onDelete: Cascade)
 
   @@index([sessionId])
+}
+
+/// Lets the phone's browser, which has no session, download the account's data for a moment.
+model ExportLink {
+  sessionId String   @id @db.Uuid
+  tokenHash String   @unique
+  expiresAt DateTime
+
+  session Session @relation(fields: [sessionId], references: [id], onDelete: Cascade)
 }
 
 model SignInCode {

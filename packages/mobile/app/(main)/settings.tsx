@@ -5,6 +5,7 @@ import { TopBar } from '@/components/common/TopBar';
 import { RecentlyDeletedLine } from '@/components/item/RecentlyDeletedLine';
 import { NotificationLines } from '@/components/reminders/NotificationLines';
 import { AccountLines } from '@/components/settings/AccountLines';
+import { GoogleLines } from '@/components/settings/GoogleLines';
 import { DefaultReminderLine, DisplayNameLine } from '@/components/settings/ProfileLines';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { NotSavedLine } from '@/components/sync/NotSavedLine';
@@ -22,6 +23,9 @@ export default function SettingsScreen(): ReactElement {
           <DefaultReminderLine />
           <NotificationLines />
         </SettingsGroup>
+        <SettingsGroup title="Google Calendar">
+<GoogleLines />
+</SettingsGroup>
         <SettingsGroup title="Account">
           <RecentlyDeletedLine />
           <NotSavedLine />

@@ -17,7 +17,9 @@ export function provideCredentials(source: Credentials): void {
   credentials = source;
 }
 
-const client = axios.create({ baseURL: `${serverUrl()}/api/v1`, timeout: TIMEOUT_MS });
+export const API_URL = `${serverUrl()}/api/v1`;
+
+const client = axios.create({ baseURL: API_URL, timeout: TIMEOUT_MS });
 
 function toFailure(error: unknown): RequestFailure {
   const response = isAxiosError<unknown>(error) ? error.response : undefined;

@@ -43,7 +43,7 @@ export const googleAccess: GoogleAccess = {
       const client = oauth.initTokenClient({
         client_id: webClientId ?? '',
         scope: GOOGLE_SCOPES.join(' '),
-        prompt: '',
+        prompt: 'select_account',
         callback({ access_token: token, expires_in: lifeSec }) {
           if (token) held = { userId, token, goodUntil: Date.now() + (Number(lifeSec) - MARGIN_SEC) * 1000 };
           resolve(Boolean(token));

@@ -13,3 +13,7 @@ export function openCapture(mode: 'speak' | 'type'): void {
 export function openItem(id: string): void {
   router.navigate(`/item/${id}`);
 }
+
+export function openList(id: string): void {
+  router.navigate(`/list/${id}`);
+}

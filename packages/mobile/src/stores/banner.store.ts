@@ -11,6 +11,8 @@ export interface Banner {
   id: string;
   message: string;
   action?: BannerAction;
+  /** The other answer, when the banner asks a question. */
+  otherAction?: BannerAction;
   /** Goes before the others, as when words could be lost. */
   isUrgent?: boolean;
   /** Runs when the user closes the banner, besides hiding it. */

@@ -17,7 +17,7 @@ export interface SearchTables {
 
 /** A row made ready for matching. The texts are folded. */
 interface Searchable {
-  hit: SearchHit;
+  hit: { kind: 'item'; row: Item } | { kind: 'entry'; row: Entry };
   type: SearchQuery['type'];
   status: Item['status'];
   hasReminder: boolean;
@@ -116,16 +116,16 @@ function dateFilter({ from, to }: SearchQuery, zone: string): (searchable: Searc
   };
 }
 
-/** 0 when the title has every word, 1 when it takes the body too, 2 with the transcript, 3 for no match. */
-function rankOf({ title, body, transcript }: Searchable, words: string[]): number {
-  let rank = 0;
+/** The furthest place that it takes to find every word, or null when one is nowhere. */
+function placeOf({ title, body, transcript }: Searchable, words: string[]): SearchHit['foundIn'] | null {
+  let place: SearchHit['foundIn'] = 'title';
   for (const word of words) {
     if (title.includes(word)) continue;
-    if (body.includes(word)) rank = Math.max(rank, 1);
-    else if (transcript.includes(word)) rank = 2;
-    else return 3;
+    if (body.includes(word)) place = place === 'transcript' ? place : 'body';
+    else if (transcript.includes(word)) place = 'transcript';
+    else return null;
   }
-  return rank;
+  return place;
 }
 
 /** What has every word of the query, in any order, and passes its filters. Matches in the title come first. */
@@ -133,15 +133,15 @@ export function search(index: SearchIndex, query: SearchQuery, zone: string): Se
   const { type, status, listId, hasReminder } = query;
   const words = foldText(query.q).split(' ').filter(Boolean);
   const isInRange = dateFilter(query, zone);
-  const byRank: SearchHit[][] = [[], [], []];
+  const hits: Record<SearchHit['foundIn'], SearchHit[]> = { title: [], body: [], transcript: [] };
   for (const searchable of index) {
     const passes =
       (type === undefined || searchable.type === type) &&
       (status === undefined || searchable.status === status) &&
       (listId === undefined || searchable.hit.row.listId === listId) &&
       (hasReminder === undefined || searchable.hasReminder === hasReminder);
-    const hits = passes ? byRank[rankOf(searchable, words)] : undefined;
-    if (hits && isInRange(searchable)) hits.push(searchable.hit);
+    const foundIn = passes && placeOf(searchable, words);
+    if (foundIn && isInRange(searchable)) hits[foundIn].push({ ...searchable.hit, foundIn });
   }
-  return byRank.flat();
+  return hits.title.concat(hits.body, hits.transcript);
 }

@@ -45,6 +45,10 @@ export const verifyRequestSchema = codeSentSchema.extend({
 
 export const sessionSchema = z.object({ token: z.string(), profile: profileSchema });
 
+/** The last part of `/account/export/links/…`. */
+export const exportLinkSchema = z.object({ token: z.string() });
+
+export type ExportLink = z.infer<typeof exportLinkSchema>;
 export type ProfileFields = z.infer<typeof profileFieldsSchema>;
 export type Profile = z.infer<typeof profileSchema>;
 export type CodeRequest = z.infer<typeof codeRequestSchema>;

@@ -15,9 +15,11 @@ export const searchQuerySchema = z.object({
   hasReminder: z.stringbool().optional(),
 });
 
+const foundIn = z.enum(['title', 'body', 'transcript']);
+
 export const searchHitSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('item'), row: itemSchema }),
-  z.object({ kind: z.literal('entry'), row: entrySchema }),
+  z.object({ kind: z.literal('item'), row: itemSchema, foundIn }),
+  z.object({ kind: z.literal('entry'), row: entrySchema, foundIn }),
 ]);
 
 export type SearchQuery = z.infer<typeof searchQuerySchema>;

@@ -56,6 +56,15 @@ CREATE TABLE "DeviceToken" (
 );
 
 -- CreateTable
+CREATE TABLE "ExportLink" (
+    "sessionId" UUID NOT NULL,
+    "tokenHash" TEXT NOT NULL,
+    "expiresAt" TIMESTAMP(3) NOT NULL,
+
+    CONSTRAINT "ExportLink_pkey" PRIMARY KEY ("sessionId")
+);
+
+-- CreateTable
 CREATE TABLE "SignInCode" (
     "id" UUID NOT NULL,
     "email" TEXT NOT NULL,
@@ -267,6 +276,9 @@ CREATE INDEX "Session_userId_idx" ON "Session"("userId");
 CREATE INDEX "DeviceToken_sessionId_idx" ON "DeviceToken"("sessionId");
 
 -- CreateIndex
+CREATE UNIQUE INDEX "ExportLink_tokenHash_key" ON "ExportLink"("tokenHash");
+
+-- CreateIndex
 CREATE INDEX "SignInCode_email_idx" ON "SignInCode"("email");
 
 -- CreateIndex
@@ -304,6 +316,9 @@ ALTER TABLE "Session" ADD CONSTRAINT "Session_userId_fkey" FOREIGN KEY ("userId"
 
 -- AddForeignKey
 ALTER TABLE "DeviceToken" ADD CONSTRAINT "DeviceToken_sessionId_fkey" FOREIGN KEY ("sessionId") REFERENCES "Session"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "ExportLink" ADD CONSTRAINT "ExportLink_sessionId_fkey" FOREIGN KEY ("sessionId") REFERENCES "Session"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Capture" ADD CONSTRAINT "Capture_userId_fkey" FOREIGN KEY ("userId") REFERENCES "User"("id") ON DELETE CASCADE ON UPDATE CASCADE;

@@ -1,23 +1,28 @@
-import { Body, Controller, Delete, Get, Patch } from '@nestjs/common';
+import { Body, Controller, Delete, Get, HttpStatus, Param, Patch, Post, Res } from '@nestjs/common';
 import {
   type AccountExport,
   accountExportSchema,
+  type ExportLink,
+  exportLinkSchema,
   type Profile,
   type ProfileChange,
   profileChangeSchema,
   profileSchema,
 } from '@organizer/shared';
+import type { Response } from 'express';
 import { Answers } from '../../common/route.decorator';
-import { SignedIn } from '../../common/session.guard';
+import { OpenToAll, SignedIn } from '../../common/session.guard';
 import { RowsService } from '../rows/rows.service';
 import type { Caller } from '../sessions/sessions.service';
 import { RowWriter } from '../writes/row-writer.service';
 import { AccountService } from './account.service';
+import { ExportLinksService } from './export-links.service';
 
 @Controller('account')
 export class AccountController {
   constructor(
     private readonly accounts: AccountService,
+    private readonly exportLinks: ExportLinksService,
     private readonly rows: RowsService,
     private readonly writer: RowWriter,
   ) {}
@@ -41,6 +46,21 @@ export class AccountController {
   @Answers('Get all of your data', accountExportSchema)
   export(@SignedIn() { userId }: Caller): Promise<AccountExport> {
     return this.accounts.export(userId);
+  }
+
+  @Post('export/links')
+  @Answers('Make a link that downloads your data, good for two minutes', exportLinkSchema, HttpStatus.CREATED)
+  makeExportLink(@SignedIn() { sessionId }: Caller): Promise<ExportLink> {
+    return this.exportLinks.make(sessionId);
+  }
+
+  @Get('export/links/:token')
+  @OpenToAll()
+  @Answers('Download all of your data as a file', accountExportSchema)
+  async download(@Param('token') token: string, @Res({ passthrough: true }) response: Response): Promise<AccountExport> {
+    const data = await this.accounts.export(await this.exportLinks.ownerOf(token));
+    response.attachment(`voice-organizer-${data.exportedAt.slice(0, 10)}.json`);
+    return data;
   }
 
   @Delete()

@@ -33,3 +33,10 @@ export function refuseFault(error: unknown): never {
 
 export const linkBusy = (): Refusal =>
   new Refusal(HttpStatus.CONFLICT, 'calendar_busy', 'Your calendar is syncing. Try again in a moment.');
+
+export const otherAccount = (calendarName: string): Refusal =>
+  new Refusal(
+    HttpStatus.CONFLICT,
+    'other_account',
+    `This Google account has no calendar “${calendarName}”. Use the one that does, or disconnect first.`,
+  );

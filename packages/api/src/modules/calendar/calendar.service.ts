@@ -16,7 +16,7 @@ import { RowsService } from '../rows/rows.service';
 import { CalendarFault, CalendarProvider } from './calendar-provider';
 import { CalendarPullService } from './calendar-pull.service';
 import { CalendarPushService } from './calendar-push.service';
-import { linkBusy, refuseFault } from './calendar-refusals';
+import { linkBusy, otherAccount, refuseFault } from './calendar-refusals';
 import { dropImported, loadImported } from './imported-events';
 
 const DAYS_BACK = 90;
@@ -55,8 +55,10 @@ export class CalendarService {
     const choices = await this.choices(token);
     await this.holding(userId, async (link) => {
       const named = choices.find(({ id }) => id === (wantedId ?? link?.calendarId));
-      const chosen = named ?? (wantedId ? undefined : choices.find(({ isPrimary }) => isPrimary));
-      if (!chosen) return refuseFault(new CalendarFault('gone'));
+      // Picking the wrong Google account on a second device must not copy the events into it.
+      const isFree = !wantedId && (!link || link.status === 'error');
+      const chosen = named ?? choices.find(({ isPrimary }) => isFree && isPrimary);
+      if (!chosen) throw link && !wantedId ? otherAccount(link.calendarName) : refuseFault(new CalendarFault('gone'));
       const isSame = chosen.id === link?.calendarId;
       const fields = { calendarId: chosen.id, calendarName: chosen.name, status: 'active' };
       await this.db.calendarLink.upsert({

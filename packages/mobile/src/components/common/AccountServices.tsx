@@ -2,6 +2,7 @@ import { useJustSavedWatch } from '@/hooks/queries/useJustSaved';
 import { useReminders } from '@/hooks/useReminders';
 import { useWaitingInvite } from '@/hooks/sharing/useInvite';
 import { useSyncBanners } from '@/hooks/useSyncBanners';
+import { useCalendarSync } from '@/hooks/useCalendarSync';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
 
 /** The work that runs for as long as someone is signed in, whichever screen is open. */
@@ -11,5 +12,6 @@ export function AccountServices(): null {
   useJustSavedWatch();
   useSyncBanners();
   useWaitingInvite();
+  useCalendarSync();
   return null;
 }

@@ -18,13 +18,12 @@ export function BannerBar(): ReactElement {
             <Text variant="detail" style={styles.message}>
               {banner.message}
             </Text>
-            {banner.action && (
-              <Tap onPress={banner.action.run} style={styles.action}>
-                <Text variant="detail" strong color="accent">
-                  {banner.action.label}
-                </Text>
-              </Tap>
-            )}
+            <View style={styles.actions}>
+{[banner.action, banner.otherAction].map((action) => action && (
+<Tap key={action.label} onPress={action.run} style={styles.action}>
+<Text variant="detail" strong color="accent">{action.label}</Text>
+</Tap>))}
+</View>
           </View>
           <IconButton icon="close" label="Dismiss" onPress={dismiss} />
         </View>
@@ -44,5 +43,6 @@ const useStyles = themedStyles((palette) => ({
   },
   words: { flex: 1, alignItems: 'flex-start' },
   message: { paddingVertical: space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl },
   action: { justifyContent: 'center', marginTop: -space.md },
 }));

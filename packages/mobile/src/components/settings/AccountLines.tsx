@@ -6,12 +6,13 @@ import { SettingLine } from './SettingLine';
 
 export function AccountLines(): ReactElement {
   const { email } = useProfile();
-  const { unsentCount, signOut, deleteForGood } = useAccountActions();
+  const { unsentCount, signOut, exportData, deleteForGood } = useAccountActions();
   const [question, setQuestion] = useState<'sign-out' | 'delete' | null>(null);
   const close = (): void => setQuestion(null);
   const unsent = unsentCount === 1 ? '1 change has' : `${unsentCount} changes have`;
   return (
     <>
+<SettingLine label="Export my data" icon="download-outline" detail="Everything, as one JSON file" onPress={exportData} />
       <SettingLine
         label="Sign out"
         icon="log-out-outline"

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useProfileEdit } from '@/hooks/mutations/useProfileEdit';
 import { useProfile } from '@/hooks/queries/useProfile';
+import { formatLead } from '@/lib/format-schedule';
 import { TypedSetting } from './TypedSetting';
 
 const typedMinutesSchema = z
@@ -34,7 +35,7 @@ export function DefaultReminderLine(): ReactElement {
     <TypedSetting
       label="Default reminder"
       icon="alarm-outline"
-      detail={defaultReminderMin === 0 ? 'At the time' : `${defaultReminderMin} min before`}
+      detail={formatLead(defaultReminderMin, false)}
       text={String(defaultReminderMin)}
       schema={typedMinutesSchema}
       input={{ label: 'Minutes before', inputMode: 'numeric' }}

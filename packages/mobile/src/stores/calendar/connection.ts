@@ -39,7 +39,14 @@ export class CalendarConnection {
     const webClientId = useCalendar.getState().state?.webClientId ?? null;
     // A sync that ran beside this would find no link yet, and drop the new token.
     const isGranted = googleAccess.ask(this.userId, webClientId);
-    await Promise.all([isGranted, this.inTurn(async () => (await isGranted) && this.link())]);
+    const linking = this.inTurn(async () => {
+      if (!(await isGranted)) return;
+      await this.link().catch(async (failure: unknown) => {
+        await this.forgetToken();
+        throw failure;
+      });
+    });
+    await Promise.all([isGranted, linking]);
     void this.sync();
     return isGranted;
   }
