@@ -11,7 +11,8 @@ function firebaseFiles() {
     ios: resolve(__dirname, process.env.GOOGLE_SERVICE_INFO_PLIST || 'GoogleService-Info.plist'),
   };
   const missing = Object.values(files).filter((file) => !existsSync(file));
-  if (missing.length === 1) throw new Error(`Crashlytics needs both of Firebase's files; ${missing[0]} is missing.`);
+  if (missing.length === 1)
+    throw new Error(`Crashlytics needs both of Firebase's files; ${missing[0]} is missing.`);
   return missing.length === 0 ? files : null;
 }
 
@@ -23,7 +24,10 @@ function clientId(name) {
 
 function withGoogleServices(config) {
   const files = firebaseFiles();
-  const googleClientIds = { ios: clientId('GOOGLE_IOS_CLIENT_ID'), android: clientId('GOOGLE_ANDROID_CLIENT_ID') };
+  const googleClientIds = {
+    ios: clientId('GOOGLE_IOS_CLIENT_ID'),
+    android: clientId('GOOGLE_ANDROID_CLIENT_ID'),
+  };
   const plugins = [...config.plugins];
   if (googleClientIds.ios) {
     const iosUrlScheme = googleClientIds.ios.split('.').reverse().join('.');
@@ -34,7 +38,10 @@ function withGoogleServices(config) {
     plugins.push(
       ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
-      ['expo-build-properties', { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } }],
+      [
+        'expo-build-properties',
+        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+      ],
     );
   }
   return {

@@ -4,5 +4,7 @@ const unlinked = { platforms: { android: null, ios: null } };
 
 // A build without Firebase's files holds none of its native code.
 module.exports = {
-  dependencies: firebaseFiles() ? {} : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
+  dependencies: firebaseFiles()
+    ? {}
+    : { '@react-native-firebase/app': unlinked, '@react-native-firebase/crashlytics': unlinked },
 };

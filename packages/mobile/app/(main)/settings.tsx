@@ -6,7 +6,7 @@ import { RecentlyDeletedLine } from '@/components/item/RecentlyDeletedLine';
 import { NotificationLines } from '@/components/reminders/NotificationLines';
 import { AccountLines } from '@/components/settings/AccountLines';
 import { GoogleLines } from '@/components/settings/GoogleLines';
-import { DefaultReminderLine, DisplayNameLine } from '@/components/settings/ProfileLines';
+import { DefaultReminderLine, DisplayNameLine, HomeZoneLine } from '@/components/settings/ProfileLines';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { NotSavedLine } from '@/components/sync/NotSavedLine';
 import { space } from '@/theme/scale';
@@ -18,14 +18,15 @@ export default function SettingsScreen(): ReactElement {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <SettingsGroup title="You">
           <DisplayNameLine />
+<HomeZoneLine />
         </SettingsGroup>
         <SettingsGroup title="Reminders">
           <DefaultReminderLine />
           <NotificationLines />
         </SettingsGroup>
         <SettingsGroup title="Google Calendar">
-<GoogleLines />
-</SettingsGroup>
+          <GoogleLines />
+        </SettingsGroup>
         <SettingsGroup title="Account">
           <RecentlyDeletedLine />
           <NotSavedLine />

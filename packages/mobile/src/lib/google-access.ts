@@ -16,7 +16,10 @@ function clientId(): string | undefined {
 
 /** Android knows its client by the app's package and signature, so only iOS is given the id. */
 function signIn(): typeof GoogleSignin {
-  GoogleSignin.configure({ scopes: GOOGLE_SCOPES, ...(Platform.OS === 'ios' && { iosClientId: clientId() }) });
+  GoogleSignin.configure({
+    scopes: GOOGLE_SCOPES,
+    ...(Platform.OS === 'ios' && { iosClientId: clientId() }),
+  });
   return GoogleSignin;
 }
 
@@ -67,6 +70,7 @@ export const googleAccess: GoogleAccess = {
   },
 
   async revoke() {
-    if (clientId() !== undefined && (await signIn().signInSilently()).type === 'success') await GoogleSignin.revokeAccess();
+    if (clientId() !== undefined && (await signIn().signInSilently()).type === 'success')
+      await GoogleSignin.revokeAccess();
   },
 };

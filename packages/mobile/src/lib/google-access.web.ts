@@ -57,7 +57,8 @@ export const googleAccess: GoogleAccess = {
     });
   },
 
-  token: (userId) => Promise.resolve(held?.userId === userId && Date.now() < held.goodUntil ? held.token : null),
+  token: (userId) =>
+    Promise.resolve(held?.userId === userId && Date.now() < held.goodUntil ? held.token : null),
 
   forget() {
     held = null;

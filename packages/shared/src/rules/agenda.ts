@@ -28,17 +28,23 @@ function scheduleToShow(source: AgendaSource, blank: Schedule): Schedule {
 }
 
 /** The first and last day that an occurrence takes up, and the times on them. */
-function spanOf({ at, until }: Occurrence, zone: string): Record<'firstDay' | 'lastDay', string> & Pick<AgendaEntry, 'from' | 'to'> {
+function spanOf(
+  { at, until }: Occurrence,
+  zone: string,
+): Record<'firstDay' | 'lastDay', string> & Pick<AgendaEntry, 'from' | 'to'> {
   if (isWholeDay(at)) return { firstDay: at, lastDay: until ?? at, from: null, to: null };
   const start = toWall(Date.parse(at), zone);
-  if (until === null || until <= at) return { firstDay: start.day, lastDay: start.day, from: start.minutes, to: null };
+  if (until === null || until <= at)
+    return { firstDay: start.day, lastDay: start.day, from: start.minutes, to: null };
   // What ends at midnight takes up nothing of the next day.
   const lastDay = toWall(Date.parse(until) - 1, zone).day;
   return { firstDay: start.day, lastDay, from: start.minutes, to: toWall(Date.parse(until), zone).minutes };
 }
 
 function byTimeThenTitle(a: AgendaEntry, b: AgendaEntry): number {
-  return (a.from ?? -1) - (b.from ?? -1) || Number(a.row.title > b.row.title) - Number(a.row.title < b.row.title);
+  return (
+    (a.from ?? -1) - (b.from ?? -1) || Number(a.row.title > b.row.title) - Number(a.row.title < b.row.title)
+  );
 }
 
 /** The days from `firstDay` on in `zone`, each with its events and dated tasks: whole days first, then by time. */
@@ -48,7 +54,10 @@ export function agendaOf(
   dayCount: number,
   zone: string,
 ): AgendaDay[] {
-  const days = Array.from({ length: dayCount }, (_, index): AgendaDay => ({ day: addDaysTo(firstDay, index), entries: [] }));
+  const days = Array.from({ length: dayCount }, (_, index): AgendaDay => ({
+    day: addDaysTo(firstDay, index),
+    entries: [],
+  }));
   const lastDay = addDaysTo(firstDay, dayCount - 1);
   // Comparing text, with a margin for any zone, spares nearly all rows the zone arithmetic.
   const [notBefore, notAfter] = [addDaysTo(firstDay, -1), addDaysTo(lastDay, 2)];
@@ -57,7 +66,8 @@ export function agendaOf(
   const sources: AgendaSource[] = [];
   for (const row of rows.items) {
     const isShown = !row.deletedAt && row.status !== 'archived';
-    if (isShown && isNear(row.startAt ?? row.dueAt, row.endAt, row.repeat !== null)) sources.push({ kind: 'item', row });
+    if (isShown && isNear(row.startAt ?? row.dueAt, row.endAt, row.repeat !== null))
+      sources.push({ kind: 'item', row });
   }
   for (const row of rows.imported) {
     if (!row.deletedAt && isNear(row.startAt, row.endAt, false)) sources.push({ kind: 'imported', row });

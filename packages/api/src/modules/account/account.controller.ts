@@ -57,7 +57,10 @@ export class AccountController {
   @Get('export/links/:token')
   @OpenToAll()
   @Answers('Download all of your data as a file', accountExportSchema)
-  async download(@Param('token') token: string, @Res({ passthrough: true }) response: Response): Promise<AccountExport> {
+  async download(
+    @Param('token') token: string,
+    @Res({ passthrough: true }) response: Response,
+  ): Promise<AccountExport> {
     const data = await this.accounts.export(await this.exportLinks.ownerOf(token));
     response.attachment(`voice-organizer-${data.exportedAt.slice(0, 10)}.json`);
     return data;

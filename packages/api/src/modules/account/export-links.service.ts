@@ -19,7 +19,11 @@ export class ExportLinksService {
   async make(sessionId: string): Promise<ExportLink> {
     const token = randomToken();
     const fields = { tokenHash: hashToken(token), expiresAt: this.clock.date(LINK_MS) };
-    await this.db.exportLink.upsert({ where: { sessionId }, create: { sessionId, ...fields }, update: fields });
+    await this.db.exportLink.upsert({
+      where: { sessionId },
+      create: { sessionId, ...fields },
+      update: fields,
+    });
     return { token };
   }
 

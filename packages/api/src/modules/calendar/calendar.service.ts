@@ -58,7 +58,8 @@ export class CalendarService {
       // Picking the wrong Google account on a second device must not copy the events into it.
       const isFree = !wantedId && (!link || link.status === 'error');
       const chosen = named ?? choices.find(({ isPrimary }) => isFree && isPrimary);
-      if (!chosen) throw link && !wantedId ? otherAccount(link.calendarName) : refuseFault(new CalendarFault('gone'));
+      if (!chosen)
+        throw link && !wantedId ? otherAccount(link.calendarName) : refuseFault(new CalendarFault('gone'));
       const isSame = chosen.id === link?.calendarId;
       const fields = { calendarId: chosen.id, calendarName: chosen.name, status: 'active' };
       await this.db.calendarLink.upsert({

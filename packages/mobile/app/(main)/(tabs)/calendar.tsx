@@ -15,7 +15,10 @@ export default function CalendarScreen(): ReactElement {
   const dayCount = DAY_COUNTS[period.length];
   return (
     <Screen isTab>
-      <PageTitle title="Calendar" subtitle={formatDateRange(firstDay, addDaysTo(firstDay, dayCount - 1), today)} />
+      <PageTitle
+        title="Calendar"
+        subtitle={formatDateRange(firstDay, addDaysTo(firstDay, dayCount - 1), today)}
+      />
       <PeriodBar period={period} today={today} onChange={setPeriod} />
       <GoogleNotes />
       <Agenda firstDay={firstDay} dayCount={dayCount} today={today} />

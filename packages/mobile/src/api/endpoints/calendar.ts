@@ -19,7 +19,8 @@ const viaGoogle = (token: string): AxiosRequestConfig => ({
   timeout: GOOGLE_TIMEOUT_MS,
 });
 
-export const getCalendar = (): Promise<CalendarState> => request(calendarStateSchema, { method: 'GET', url: '/calendar' });
+export const getCalendar = (): Promise<CalendarState> =>
+  request(calendarStateSchema, { method: 'GET', url: '/calendar' });
 
 export const getCalendarChoices = (token: string): Promise<CalendarChoice[]> =>
   request(calendarChoiceSchema.array(), { method: 'GET', url: '/calendar/choices', ...viaGoogle(token) });

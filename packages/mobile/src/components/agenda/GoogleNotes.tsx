@@ -14,10 +14,19 @@ export function GoogleNotes(): ReactElement {
     <View style={styles.notes}>
       <BannerBar />
       {!banner && standing === 'paused' && (
-        <Button variant="link" icon="sync-outline" label="Resume Google sync" onPress={connect} style={styles.resume} />
+        <Button
+          variant="link"
+          icon="sync-outline"
+          label="Resume Google sync"
+          onPress={connect}
+          style={styles.resume}
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notes: { paddingHorizontal: space.gutter }, resume: { alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  notes: { paddingHorizontal: space.gutter },
+  resume: { alignSelf: 'flex-start' },
+});

@@ -19,11 +19,17 @@ export function BannerBar(): ReactElement {
               {banner.message}
             </Text>
             <View style={styles.actions}>
-{[banner.action, banner.otherAction].map((action) => action && (
-<Tap key={action.label} onPress={action.run} style={styles.action}>
-<Text variant="detail" strong color="accent">{action.label}</Text>
-</Tap>))}
-</View>
+              {[banner.action, banner.otherAction].map(
+                (action) =>
+                  action && (
+                    <Tap key={action.label} onPress={action.run} style={styles.action}>
+                      <Text variant="detail" strong color="accent">
+                        {action.label}
+                      </Text>
+                    </Tap>
+                  ),
+              )}
+            </View>
           </View>
           <IconButton icon="close" label="Dismiss" onPress={dismiss} />
         </View>

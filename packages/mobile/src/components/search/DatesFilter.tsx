@@ -28,14 +28,30 @@ function DateChoices({ dates, onChange }: DatesProps): ReactElement {
   const apply = (): void => onChange(first <= last ? { from: first, to: last } : { from: last, to: first });
   return (
     <>
-      <Choice label="Any" isChosen={!dates.from} onPress={() => onChange({ from: undefined, to: undefined })} />
+      <Choice
+        label="Any"
+        isChosen={!dates.from}
+        onPress={() => onChange({ from: undefined, to: undefined })}
+      />
       {SPANS.map(({ label, days }) => {
         const [from, to] = days.map((offset) => addDaysTo(today, offset));
         const isChosen = from === dates.from && to === dates.to;
-        return <Choice key={label} label={label} isChosen={isChosen} onPress={() => onChange({ from, to })} />;
+        return (
+          <Choice key={label} label={label} isChosen={isChosen} onPress={() => onChange({ from, to })} />
+        );
       })}
-      <PickerLine mode="date" label="From" value={{ day: first, minutes: 0 }} onChange={({ day }) => setDays([day, last])} />
-      <PickerLine mode="date" label="To" value={{ day: last, minutes: 0 }} onChange={({ day }) => setDays([first, day])} />
+      <PickerLine
+        mode="date"
+        label="From"
+        value={{ day: first, minutes: 0 }}
+        onChange={({ day }) => setDays([day, last])}
+      />
+      <PickerLine
+        mode="date"
+        label="To"
+        value={{ day: last, minutes: 0 }}
+        onChange={({ day }) => setDays([first, day])}
+      />
       <Button label="Use these dates" onPress={apply} style={styles.apply} />
     </>
   );

@@ -15,7 +15,12 @@ export function FilterChip({ name, value, children }: FilterChipProps): ReactEle
   const close = (): void => setOpen(false);
   return (
     <>
-      <Chip label={value ?? name} aria-label={`${name}: ${value ?? 'Any'}`} isSet={value !== undefined} onPress={() => setOpen(true)} />
+      <Chip
+        label={value ?? name}
+        aria-label={`${name}: ${value ?? 'Any'}`}
+        isSet={value !== undefined}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && (
         <Sheet title={name} onClose={close}>
           {children(close)}
@@ -33,7 +38,12 @@ interface OneOfProps<Value extends string> {
 }
 
 /** A filter that takes one of a few values, or any. */
-export function OneOf<Value extends string>({ name, labels, value, onChange }: OneOfProps<Value>): ReactElement {
+export function OneOf<Value extends string>({
+  name,
+  labels,
+  value,
+  onChange,
+}: OneOfProps<Value>): ReactElement {
   const choices = [undefined, ...(Object.keys(labels) as Value[])];
   return (
     <FilterChip name={name} value={value && (labels[value] ?? 'Deleted')}>

@@ -25,7 +25,12 @@ function Chips({ filters, onChange }: FiltersProps): ReactElement {
   return (
     <>
       <OneOf name="Type" labels={TYPES} value={filters.type} onChange={(type) => change({ type })} />
-      <OneOf name="Status" labels={STATUSES} value={filters.status} onChange={(status) => change({ status })} />
+      <OneOf
+        name="Status"
+        labels={STATUSES}
+        value={filters.status}
+        onChange={(status) => change({ status })}
+      />
       <OneOf name="List" labels={lists} value={filters.listId} onChange={(listId) => change({ listId })} />
       <DatesFilter dates={filters} onChange={change} />
       <Chip

@@ -15,7 +15,12 @@ function detailOf(item: Item, viewpoint: Viewpoint): string {
 function EntryHit({ entry }: { entry: Entry }): ReactElement {
   return (
     <Tap onPress={() => openList(entry.listId)}>
-      <RowContent icon="basket-outline" title={entry.text} listName={useListName(entry.listId)} isDone={entry.checked} />
+      <RowContent
+        icon="basket-outline"
+        title={entry.text}
+        listName={useListName(entry.listId)}
+        isDone={entry.checked}
+      />
     </Tap>
   );
 }
@@ -26,5 +31,7 @@ type HitRowProps = Viewpoint & Pick<SearchHit, 'row' | 'foundIn'>;
 
 export const HitRow = memo(function HitRow({ row, foundIn, ...viewpoint }: HitRowProps): ReactElement {
   if ('text' in row) return <EntryHit entry={row} />;
-  return <ItemRow item={row} detail={[detailOf(row, viewpoint), PLACES[foundIn]].filter(Boolean).join(' · ')} />;
+  return (
+    <ItemRow item={row} detail={[detailOf(row, viewpoint), PLACES[foundIn]].filter(Boolean).join(' · ')} />
+  );
 });

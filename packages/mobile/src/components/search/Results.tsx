@@ -19,7 +19,8 @@ export function Results({ query }: { query: SearchQuery }): ReactElement {
   const { homeZone } = useProfile();
   const list = useRef<FlashListRef<SearchHit>>(null);
   useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
-  if (hits === null) return <Blank title="Find anything" hint="Tasks, events, notes, list entries and what you said." />;
+  if (hits === null)
+    return <Blank title="Find anything" hint="Tasks, events, notes, list entries and what you said." />;
   if (hits.length === 0) return <Blank title="Nothing found" hint="Try fewer words, or fewer filters." />;
   return (
     <>

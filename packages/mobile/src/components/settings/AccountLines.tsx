@@ -12,7 +12,12 @@ export function AccountLines(): ReactElement {
   const unsent = unsentCount === 1 ? '1 change has' : `${unsentCount} changes have`;
   return (
     <>
-<SettingLine label="Export my data" icon="download-outline" detail="Everything, as one JSON file" onPress={exportData} />
+      <SettingLine
+        label="Export my data"
+        icon="download-outline"
+        detail="Everything, as one JSON file"
+        onPress={exportData}
+      />
       <SettingLine
         label="Sign out"
         icon="log-out-outline"

@@ -17,7 +17,9 @@ export function CalendarChoiceSheet({ onClose }: { onClose: () => void }): React
   return (
     <Sheet title="Calendar to sync" onClose={onClose}>
       <Text variant="detail" color="thirdText">
-        {calendars || error ? 'Your events move to the calendar you choose, and its events show here.' : 'Asking Google…'}
+        {calendars || error
+          ? 'Your events move to the calendar you choose, and its events show here.'
+          : 'Asking Google…'}
       </Text>
       {calendars?.map(({ id, name }) => (
         <Choice

@@ -1,9 +1,12 @@
-import { profileFieldsSchema } from '@organizer/shared';
-import type { ReactElement } from 'react';
+import { profileFieldsSchema, zoneCity } from '@organizer/shared';
+import { useState, type ReactElement } from 'react';
 import { z } from 'zod';
+import { ZoneSheet } from '@/components/editors/ZoneSheet';
+import { useHomeZoneChange } from '@/hooks/mutations/useHomeZoneChange';
 import { useProfileEdit } from '@/hooks/mutations/useProfileEdit';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { formatLead } from '@/lib/format-schedule';
+import { SettingLine } from './SettingLine';
 import { TypedSetting } from './TypedSetting';
 
 const typedMinutesSchema = z
@@ -25,6 +28,23 @@ export function DisplayNameLine(): ReactElement {
       input={{ label: 'Your name', autoComplete: 'name', autoCapitalize: 'words' }}
       onSave={(name) => editProfile({ displayName: name })}
     />
+  );
+}
+
+export function HomeZoneLine(): ReactElement {
+  const { homeZone } = useProfile();
+  const changeHomeZone = useHomeZoneChange();
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const choose = (zone: string): void => {
+    close();
+    void changeHomeZone(zone);
+  };
+  return (
+    <>
+      <SettingLine label="Home time zone" icon="globe-outline" detail={zoneCity(homeZone)} onPress={() => setOpen(true)} />
+      {isOpen && <ZoneSheet title="Home time zone" zone={homeZone} onChoose={choose} onClose={close} />}
+    </>
   );
 }
 

@@ -14,7 +14,11 @@ const ACTIONS = {
   disconnect: (): Promise<void> => calendarConnection().disconnect(),
 };
 
-type GoogleCalendar = typeof ACTIONS & { standing: Standing; link: CalendarLink | null; problem: string | null };
+type GoogleCalendar = typeof ACTIONS & {
+  standing: Standing;
+  link: CalendarLink | null;
+  problem: string | null;
+};
 
 export function useGoogleCalendar(): GoogleCalendar {
   const view = useCalendar();

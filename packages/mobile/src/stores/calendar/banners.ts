@@ -10,15 +10,23 @@ const LINK_BANNER = 'calendar-link';
 const REMOVED_BANNER = 'calendar-removed';
 
 const LINK_TROUBLES: Partial<Record<Standing, { message: string; label: string }>> = {
-  revoked: { message: 'Google Calendar no longer gives access, so your events are not syncing.', label: 'Reconnect' },
-  error: { message: "The chosen Google calendar can't be reached, so your events are not syncing.", label: 'Reconnect' },
+  revoked: {
+    message: 'Google Calendar no longer gives access, so your events are not syncing.',
+    label: 'Reconnect',
+  },
+  error: {
+    message: "The chosen Google calendar can't be reached, so your events are not syncing.",
+    label: 'Reconnect',
+  },
   paused: { message: 'Saved. Sign in to Google to send this to your calendar.', label: 'Sign in to Google' },
 };
 
 const sayFailure = (failure: unknown): void => say(messageOf(failure));
 
 export function connectAndTell(connection: CalendarConnection): Promise<void> {
-  return connection.connect().then((isConnected) => void (isConnected && say('Google Calendar is connected')), sayFailure);
+  return connection
+    .connect()
+    .then((isConnected) => void (isConnected && say('Google Calendar is connected')), sayFailure);
 }
 
 export function showLinkBanner(connection: CalendarConnection): void {
@@ -61,7 +69,8 @@ export function watchCalendarBanners(connection: CalendarConnection): () => void
     }),
     useRecords.subscribe(({ tables }, before) => {
       const removedIds = useCalendar.getState().state?.removedItemIds ?? [];
-      if (removedIds.some((id) => tables.item.get(id) !== before.tables.item.get(id))) askAboutRemoved(connection);
+      if (removedIds.some((id) => tables.item.get(id) !== before.tables.item.get(id)))
+        askAboutRemoved(connection);
     }),
   ];
   return () => stops.forEach((stop) => stop());

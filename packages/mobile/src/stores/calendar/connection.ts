@@ -7,7 +7,7 @@ import {
   postKeepEvent,
   putCalendarLink,
 } from '@/api/endpoints/calendar';
-import { RequestFailure } from '@/api/http';
+import { RequestFailure } from '@/api/request-failure';
 import { messageOf } from '@/lib/failure';
 import { googleAccess } from '@/lib/google-access';
 import { takeTurns } from '@/lib/in-turn';
@@ -94,7 +94,7 @@ export class CalendarConnection {
     const hasToken = (await googleAccess.token(this.userId)) !== null;
     try {
       if (!hasToken) return await this.show(await getCalendar());
-      for (let hasMore = true; hasMore && !this.isClosed; ) {
+      for (let hasMore = true; hasMore && !this.isClosed;) {
         const answer = await this.withToken((token, canRenew) => postCalendarSync(token, { canRenew }));
         if (answer.link?.status !== 'active') await this.forgetToken();
         await this.show(answer);
@@ -110,7 +110,9 @@ export class CalendarConnection {
   }
 
   /** A phone's token lasts an hour, so a first refusal only means that it is time for a new one. */
-  private async withToken<Answer>(call: (token: string, canRenew: boolean) => Promise<Answer>): Promise<Answer> {
+  private async withToken<Answer>(
+    call: (token: string, canRenew: boolean) => Promise<Answer>,
+  ): Promise<Answer> {
     const token = await googleAccess.token(this.userId);
     if (token === null || this.isClosed) {
       useCalendar.setState({ hasToken: false });

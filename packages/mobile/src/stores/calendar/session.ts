@@ -28,7 +28,9 @@ export function openCalendar(userId: string): () => void {
   const stopSaves = useRecords.subscribe((records, before) => {
     const view = useCalendar.getState();
     if (view.state?.link === null || !hasSavedEvent(records, before)) return;
-    void connection.sync().then(() => standingOf(useCalendar.getState()) === 'paused' && showLinkBanner(connection));
+    void connection
+      .sync()
+      .then(() => standingOf(useCalendar.getState()) === 'paused' && showLinkBanner(connection));
   });
   return () => {
     stopSaves();
