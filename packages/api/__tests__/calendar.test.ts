@@ -12,7 +12,8 @@ afterAll(() => standIn.stop());
 
 const ZONE = 'America/New_York';
 const THURSDAY = '2027-03-11T19:00:00.000Z';
-const schedule = (timing: Partial<Timing>) => toSchedule('event', { ...noTiming(ZONE), ...timing }, server.clock.now());
+const schedule = (timing: Partial<Timing>) =>
+  toSchedule('event', { ...noTiming(ZONE), ...timing }, server.clock.now());
 const anHour = (start: string) => ({
   start: { dateTime: start, timeZone: ZONE },
   end: { dateTime: new Date(Date.parse(start) + 3_600_000).toISOString(), timeZone: ZONE },
@@ -45,7 +46,10 @@ async function connected() {
   }
   const titles = (calendarId?: string) => google.events(calendarId).map(({ summary }) => summary);
   const imported = () => sam.all('imported').filter(({ deletedAt }) => !deletedAt);
-  const importedTitles = () => imported().map(({ title }) => title).sort();
+  const importedTitles = () =>
+    imported()
+      .map(({ title }) => title)
+      .sort();
   expect((await call('PUT', '/link', {})).status).toBe(200);
   return { sam, google, held, call, sync, add, addSynced, titles, imported, importedTitles };
 }
@@ -56,7 +60,11 @@ describe("the app's events", () => {
     const id = add('Dentist');
     add('Last year', { at: '2026-03-11T19:00:00.000Z' });
     sam.create('item', itemFields('Pay rent', { dueAt: THURSDAY }));
-    expect((await sync()).body.link).toMatchObject({ status: 'active', calendarName: 'Personal', lastSyncAt: expect.any(String) });
+    expect((await sync()).body.link).toMatchObject({
+      status: 'active',
+      calendarName: 'Personal',
+      lastSyncAt: expect.any(String),
+    });
     expect(google.events()).toMatchObject([{ summary: 'Dentist', ...anHour(THURSDAY) }]);
     const item = sam.row('item', id);
     expect(item).toMatchObject({ extEventId: id.replaceAll('-', ''), syncState: 'synced' });
@@ -79,7 +87,11 @@ describe("the app's events", () => {
     await sync();
     google.patch(eventId, { end: { date: '2027-03-23' } });
     await sync();
-    expect(sam.row('item', id)).toMatchObject({ allDay: true, startAt: '2027-03-20T00:00:00.000Z', endAt: '2027-03-22T00:00:00.000Z' });
+    expect(sam.row('item', id)).toMatchObject({
+      allDay: true,
+      startAt: '2027-03-20T00:00:00.000Z',
+      endAt: '2027-03-22T00:00:00.000Z',
+    });
   });
 
   test('take an edit from Google, and their reminder moves along', async () => {
@@ -99,16 +111,26 @@ describe("the app's events", () => {
     expect(google.get(eventId)).toMatchObject({ summary: 'Dr Li', description });
   });
 
-  test.each(['app', 'Google'])('edited on both sides keep both edits, and the later title, from the %s', async (last) => {
-    const { sam, google, sync, addSynced } = await connected();
-    const { id, eventId } = await addSynced();
-    const inApp = () => sam.edit('item', id, { title: 'app', body: 'Floss first' });
-    const inGoogle = () => google.patch(eventId, { summary: 'Google', ...anHour('2027-03-12T15:00:00.000Z') });
-    for (const step of last === 'app' ? [inGoogle, later, inApp] : [inApp, later, inGoogle]) step();
-    await sync();
-    expect(sam.row('item', id)).toMatchObject({ title: last, body: 'Floss first', startAt: '2027-03-12T15:00:00.000Z' });
-    expect(google.events()).toMatchObject([{ summary: last, description: 'Floss first', ...anHour('2027-03-12T15:00:00.000Z') }]);
-  });
+  test.each(['app', 'Google'])(
+    'edited on both sides keep both edits, and the later title, from the %s',
+    async (last) => {
+      const { sam, google, sync, addSynced } = await connected();
+      const { id, eventId } = await addSynced();
+      const inApp = () => sam.edit('item', id, { title: 'app', body: 'Floss first' });
+      const inGoogle = () =>
+        google.patch(eventId, { summary: 'Google', ...anHour('2027-03-12T15:00:00.000Z') });
+      for (const step of last === 'app' ? [inGoogle, later, inApp] : [inApp, later, inGoogle]) step();
+      await sync();
+      expect(sam.row('item', id)).toMatchObject({
+        title: last,
+        body: 'Floss first',
+        startAt: '2027-03-12T15:00:00.000Z',
+      });
+      expect(google.events()).toMatchObject([
+        { summary: last, description: 'Floss first', ...anHour('2027-03-12T15:00:00.000Z') },
+      ]);
+    },
+  );
 
   test.each([
     ['FREQ=WEEKLY;BYDAY=TH;UNTIL=20270401', THURSDAY, 'FREQ=WEEKLY;BYDAY=TH;UNTIL=20270402T035900Z'],
@@ -128,21 +150,24 @@ describe("the app's events", () => {
     expect((await sync()).body.removedItemIds).toEqual([id]);
   });
 
-  test.each([true, false])('leave Google when deleted and return on Undo (deleted ids revive: %s)', async (revives) => {
-    const { sam, google, sync, addSynced, titles, imported } = await connected();
-    google.revivesDeleted = revives;
-    const { id } = await addSynced();
-    sam.edit('item', id, { deleted: true });
-    await sync();
-    expect(titles()).toEqual([]);
-    sam.edit('item', id, { deleted: false });
-    await sync();
-    expect((await sync()).body.removedItemIds).toEqual([]);
-    expect([titles(), imported()]).toEqual([['Dentist'], []]);
-    sam.edit('item', id, { type: 'note', ...toSchedule('note', noTiming(ZONE), 0) });
-    await sync();
-    expect([titles(), sam.row('item', id)!.extEventId]).toEqual([[], null]);
-  });
+  test.each([true, false])(
+    'leave Google when deleted and return on Undo (deleted ids revive: %s)',
+    async (revives) => {
+      const { sam, google, sync, addSynced, titles, imported } = await connected();
+      google.revivesDeleted = revives;
+      const { id } = await addSynced();
+      sam.edit('item', id, { deleted: true });
+      await sync();
+      expect(titles()).toEqual([]);
+      sam.edit('item', id, { deleted: false });
+      await sync();
+      expect((await sync()).body.removedItemIds).toEqual([]);
+      expect([titles(), imported()]).toEqual([['Dentist'], []]);
+      sam.edit('item', id, { type: 'note', ...toSchedule('note', noTiming(ZONE), 0) });
+      await sync();
+      expect([titles(), sam.row('item', id)!.extEventId]).toEqual([[], null]);
+    },
+  );
 
   test.each([
     ['retried', {}, ['Dentist']],
@@ -199,7 +224,11 @@ describe('an event deleted in Google', () => {
     google.delete(eventId);
     await sync();
     await call('POST', `/keep/${id}`);
-    expect([(await sync()).body.removedItemIds, titles(), sam.row('item', id)!.extEventId]).toEqual([[], [], null]);
+    expect([(await sync()).body.removedItemIds, titles(), sam.row('item', id)!.extEventId]).toEqual([
+      [],
+      [],
+      null,
+    ]);
     sam.edit('item', id, { title: 'Dr Lee' });
     await sync();
     expect(titles()).toEqual(['Dr Lee']);
@@ -212,10 +241,17 @@ describe("Google's own events", () => {
     const lunch = google.insert({ summary: 'Lunch\0', ...anHour(THURSDAY) });
     const yoga = google.insert({ summary: 'Yoga', recurrence: ['RRULE:FREQ=WEEKLY'], ...anHour(THURSDAY) });
     google.insert({ start: { date: '2027-03-12' }, end: { date: '2027-03-13' } });
-    google.insert({ summary: 'Declined', attendees: [{ self: true, responseStatus: 'declined' }], ...anHour(THURSDAY) });
+    google.insert({
+      summary: 'Declined',
+      attendees: [{ self: true, responseStatus: 'declined' }],
+      ...anHour(THURSDAY),
+    });
     await sync();
     expect(importedTitles()).toEqual(['(No title)', 'Lunch', 'Yoga', 'Yoga', 'Yoga']);
-    expect(imported().find(({ allDay }) => allDay)).toMatchObject({ startAt: '2027-03-12T00:00:00.000Z', endAt: '2027-03-12T00:00:00.000Z' });
+    expect(imported().find(({ allDay }) => allDay)).toMatchObject({
+      startAt: '2027-03-12T00:00:00.000Z',
+      endAt: '2027-03-12T00:00:00.000Z',
+    });
     expect(sam.all('item')).toEqual([]);
     const [outcome] = await sam.edit('imported', imported()[0]!.id, { title: 'Mine' }).sync();
     expect(outcome!.status).toBe('refused');
@@ -255,14 +291,22 @@ describe('the link', () => {
     google.insert({ summary: 'Lunch', ...anHour(THURSDAY) });
     google.insert({ summary: 'Picnic', ...anHour(THURSDAY) }, google.family);
     await addSynced();
-    expect((await call('GET', '/choices')).body).toMatchObject([{ name: 'Personal' }, { name: 'Work' }, { name: 'Family' }]);
+    expect((await call('GET', '/choices')).body).toMatchObject([
+      { name: 'Personal' },
+      { name: 'Work' },
+      { name: 'Family' },
+    ]);
     expect((await call('PUT', '/link', { calendarId: 'holidays' })).body.code).toBe('calendar_gone');
     await call('PUT', '/link', { calendarId: google.family });
     await sync();
-    expect([titles(), titles(google.family), importedTitles()]).toEqual([['Lunch'], ['Picnic', 'Dentist'], ['Picnic']]);
+    expect([titles(), titles(google.family), importedTitles()]).toEqual([
+      ['Lunch'],
+      ['Picnic', 'Dentist'],
+      ['Picnic'],
+    ]);
   });
 
-  test("is not handed to another Google account, and is an error once its calendar is gone", async () => {
+  test('is not handed to another Google account, and is an error once its calendar is gone', async () => {
     const { google, held, call, sync } = await connected();
     await call('PUT', '/link', { calendarId: google.family });
     held.token = standIn.newAccount().newToken();
@@ -271,7 +315,10 @@ describe('the link', () => {
     google.calendars.pop();
     expect((await sync()).body.code).toBe('calendar_gone');
     expect((await call('GET', '')).body.link.status).toBe('error');
-    expect((await call('PUT', '/link', {})).body.link).toMatchObject({ status: 'active', calendarName: 'Personal' });
+    expect((await call('PUT', '/link', {})).body.link).toMatchObject({
+      status: 'active',
+      calendarName: 'Personal',
+    });
   });
 
   test('drops the imported events when disconnected, and carries on when connected again', async () => {
@@ -283,13 +330,20 @@ describe('the link', () => {
     expect([(await sync()).body.link, importedTitles()]).toEqual([null, []]);
     await call('PUT', '/link', {});
     await sync();
-    expect([titles(), importedTitles(), sam.row('item', id)!.title]).toEqual([['Lunch', 'Dr Lee'], ['Lunch'], 'Dr Lee']);
+    expect([titles(), importedTitles(), sam.row('item', id)!.title]).toEqual([
+      ['Lunch', 'Dr Lee'],
+      ['Lunch'],
+      'Dr Lee',
+    ]);
   });
 
   test('is revoked only by a token that cannot be renewed, and never with a 401', async () => {
     const { google, held, call, sync } = await connected();
     google.revoke();
-    expect(await sync({ canRenew: true })).toMatchObject({ status: 403, body: { code: 'google_token_refused' } });
+    expect(await sync({ canRenew: true })).toMatchObject({
+      status: 403,
+      body: { code: 'google_token_refused' },
+    });
     expect((await call('GET', '')).body.link.status).toBe('active');
     expect(await sync()).toMatchObject({ status: 200, body: { link: { status: 'revoked' } } });
     held.token = google.newToken();
@@ -312,13 +366,24 @@ describe('the link', () => {
 });
 
 test("Google's token reaches no table and no log, and a deleted account leaves no calendar row", async () => {
-  const writers = [vi.spyOn(Logger.prototype, 'error'), vi.spyOn(process.stdout, 'write'), vi.spyOn(process.stderr, 'write'), vi.spyOn(console, 'log'), vi.spyOn(console, 'error')];
+  const writers = [
+    vi.spyOn(Logger.prototype, 'error'),
+    vi.spyOn(process.stdout, 'write'),
+    vi.spyOn(process.stderr, 'write'),
+    vi.spyOn(console, 'log'),
+    vi.spyOn(console, 'error'),
+  ];
   onTestFinished(() => void vi.restoreAllMocks());
   const tablesWith = async (text: string) => {
-    const tables = await server.db.$queryRaw<{ name: string }[]>`SELECT tablename::text AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`;
+    const tables = await server.db.$queryRaw<
+      { name: string }[]
+    >`SELECT tablename::text AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`;
     const found = [];
     for (const { name } of tables) {
-      const rows = await server.db.$queryRawUnsafe<unknown[]>(`SELECT 1 FROM "${name}" t WHERE strpos(t::text, $1) > 0`, text);
+      const rows = await server.db.$queryRawUnsafe<unknown[]>(
+        `SELECT 1 FROM "${name}" t WHERE strpos(t::text, $1) > 0`,
+        text,
+      );
       if (rows.length > 0) found.push(name);
     }
     return found;
@@ -331,11 +396,15 @@ test("Google's token reaches no table and no log, and a deleted account leaves n
   google.revoke();
   await sync();
   expect(await tablesWith(held.token)).toEqual([]);
-  expect(JSON.stringify([failure.body, writers.map(({ mock }) => mock.calls.map(String))])).not.toContain(held.token);
+  expect(JSON.stringify([failure.body, writers.map(({ mock }) => mock.calls.map(String))])).not.toContain(
+    held.token,
+  );
 
   const data = await sam.must('GET', '/account/export');
   expect(data).toMatchObject({ calendar: { calendarName: 'Personal' }, imported: [{ title: 'Lunch' }] });
-  expect(await tablesWith(sam.userId)).toEqual(expect.arrayContaining(['CalendarCopy', 'CalendarLink', 'ImportedEvent']));
+  expect(await tablesWith(sam.userId)).toEqual(
+    expect.arrayContaining(['CalendarCopy', 'CalendarLink', 'ImportedEvent']),
+  );
   await sam.must('DELETE', '/account');
   expect(await tablesWith(sam.userId)).toEqual([]);
 });

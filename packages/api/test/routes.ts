@@ -70,6 +70,13 @@ export const ROUTES: Row[] = [
     statuses: [404, 404, 200],
   },
   { route: 'GET /account/export', statuses: OWN_DATA },
+  { route: 'POST /account/export/links', statuses: [201, 201, 201] },
+  {
+    route: 'GET /account/export/links/:token',
+    example: ({ usedInvite }) => ({ params: { token: usedInvite } }),
+    statuses: [410, 410, 410],
+    isOpen: true,
+  },
   { route: 'DELETE /account', statuses: DONE },
   {
     route: 'POST /device-tokens',

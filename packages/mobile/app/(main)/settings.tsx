@@ -18,7 +18,7 @@ export default function SettingsScreen(): ReactElement {
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
         <SettingsGroup title="You">
           <DisplayNameLine />
-<HomeZoneLine />
+          <HomeZoneLine />
         </SettingsGroup>
         <SettingsGroup title="Reminders">
           <DefaultReminderLine />

@@ -42,7 +42,12 @@ export function HomeZoneLine(): ReactElement {
   };
   return (
     <>
-      <SettingLine label="Home time zone" icon="globe-outline" detail={zoneCity(homeZone)} onPress={() => setOpen(true)} />
+      <SettingLine
+        label="Home time zone"
+        icon="globe-outline"
+        detail={zoneCity(homeZone)}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <ZoneSheet title="Home time zone" zone={homeZone} onChoose={choose} onClose={close} />}
     </>
   );
