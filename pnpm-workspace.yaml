@@ -1,6 +1,10 @@
 packages:
   - packages/*
 
+# npm reads the root manifest when it installs from git, and does not know `workspace:`.
+overrides:
+  '@organizer/shared': workspace:*
+
 # None of these install scripts is needed, and some would download binaries from outside npm.
 ignoredBuiltDependencies:
   - '@firebase/util'

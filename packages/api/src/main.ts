@@ -1,10 +1,10 @@
+#!/usr/bin/env node
 import 'reflect-metadata';
+import { run } from './cli';
 import { StartupError } from './common/startup-error';
-import { serve } from './serve';
-import { readSettings } from './settings';
 
 try {
-  await serve(readSettings(process.env));
+  await run(process.argv.slice(2));
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error);
   process.exit(1);
