@@ -43,7 +43,7 @@ function* firstRings(item: Item, now: number): Generator<Ring, void> {
 function snoozeRing(item: Item): Ring[] {
   if (item.snoozedUntil === null) return [];
   const time = Date.parse(item.snoozedUntil);
-  return [{ item, at: currentOccurrence(item, time, item.zone)?.at ?? null, time }];
+  return [{ item, at: currentOccurrence(item, time, item.zone)?.at ?? timingOf(item).at, time }];
 }
 
 /**

@@ -3,6 +3,7 @@ import {
   daysBetween,
   fromWall,
   isWholeDay,
+  KEEP_REMINDING,
   LIMITS,
   MINUTE_MS,
   toWall,
@@ -86,7 +87,7 @@ export function ReminderSheet({ timing, onChoose, onClose }: ReminderSheetProps)
       <Choice label="Pick a moment" icon="time-outline" onPress={() => setIsExact(true)} />
       <SwitchLine
         label="Keep reminding me"
-        detail="Every 5 minutes, until it's done"
+        detail={`Every ${KEEP_REMINDING.everyMinutes} minutes, up to ${KEEP_REMINDING.times} more times`}
         isOn={keepReminding}
         onChange={(isOn) => onChoose({ ...timing, remindMin: remindMin ?? 0, keepReminding: isOn })}
       />

@@ -16,9 +16,10 @@ import { ItemBody, ItemTitle } from './ItemWords';
 import { SyncBadge } from './SyncBadge';
 
 /** Every edit is saved as it is made, so there is no Save. */
-export function ItemDetail({ item }: { item: Item }): ReactElement {
+export function ItemDetail({ item, onLeave }: { item: Item; onLeave: () => void }): ReactElement {
   const { completeItem, reopenItem, deleteItem } = useItemActions();
   const andLeave = (action: (item: Item) => unknown) => (): void => {
+    onLeave();
     action(item);
     goBack();
   };

@@ -57,8 +57,10 @@ function showUntilDismissed(banner: Banner, isWanted: boolean): void {
 export function reportReminderStatus(permission: NotifyPermission, hasReminders: boolean): void {
   useReminderStatus.setState({ permission });
   const isOn = permission === 'granted';
+  // A browser may keep its prompt tucked away for good, so there the banner does not wait for an answer.
+  const isDeciding = useReminderStatus.getState().isAsking && !notifier.ringsInPage;
   hideBanner(FAILED);
-  showUntilDismissed(offBanner(permission), hasReminders && !isOn && !useReminderStatus.getState().isAsking);
+  showUntilDismissed(offBanner(permission), hasReminders && !isOn && !isDeciding);
   showUntilDismissed(
     { id: TAB_ONLY, message: 'In a browser, reminders ring only while this tab is open.' },
     hasReminders && isOn && notifier.ringsInPage,
