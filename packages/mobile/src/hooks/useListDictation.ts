@@ -7,6 +7,7 @@ import { isBlank, type Draft } from '@/stores/drafts/draft';
 import { parseDraft } from '@/stores/drafts/parse-draft';
 import { say } from '@/stores/notice.store';
 import { FAILURE_MESSAGES, useDictation } from './useDictation';
+import { AUDIO_MAY_LEAVE, useIsAudioLeavingNews } from './useSpeechPrivacy';
 
 interface ListDictation {
   isListening: boolean;
@@ -40,7 +41,12 @@ export function useListDictation(listId: string, add: (texts: string[]) => Promi
     if (texts.length === 0 || (await add(texts))) removeDraft(id);
   }
 
-  const { phase, failure, start, stop } = useDictation((id) => void addSpoken(id));
+  const { phase, failure, plan, start, stop } = useDictation((id) => void addSpoken(id));
+
+  const isAudioLeavingNews = useIsAudioLeavingNews(plan);
+  useEffect(() => {
+    if (isAudioLeavingNews) say(AUDIO_MAY_LEAVE);
+  }, [isAudioLeavingNews]);
 
   // Capture has the text box, the way to settings and the recording's player.
   useEffect(() => {

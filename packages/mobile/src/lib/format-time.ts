@@ -4,6 +4,7 @@ import { deviceLocale } from './device';
 const STYLES = {
   clock: { hour: 'numeric', minute: '2-digit' },
   weekday: { weekday: 'short' },
+  longWeekday: { weekday: 'long' },
   date: { weekday: 'short', month: 'short', day: 'numeric' },
   dateWithYear: { month: 'short', day: 'numeric', year: 'numeric' },
   longDate: { weekday: 'long', month: 'long', day: 'numeric' },
@@ -45,4 +46,11 @@ export const formatWeekday = (day: string): string => format('weekday', Date.par
 /** "Thu, Jan 7 to Wed, Jan 13", or the one date when both are the same. */
 export function formatDateRange(first: string, last: string, today: string): string {
   return [...new Set([first, last])].map((day) => formatDate(day, today)).join(' to ');
+
+/** "Thursday" */
+export const formatLongWeekday = (day: string): string => format('longWeekday', Date.parse(day));
+
+/** "1:05" */
+export function formatSeconds(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(Math.floor(seconds % 60)).padStart(2, '0')}`;
 }

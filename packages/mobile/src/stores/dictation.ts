@@ -4,14 +4,16 @@ import { keepClip } from '@/lib/audio/clip';
 import { cue, restorePlayback } from '@/lib/audio/cues';
 import { askForMicrophone } from '@/lib/audio/microphone';
 import { startRecording } from '@/lib/audio/recording';
+import { newId } from '@/lib/ids';
 import { createDeviceTranscriber } from '@/lib/transcriber/device-transcriber';
 import type { RecognizerPlan } from '@/lib/transcriber/recognizer-types';
 import type { Failure, Words } from '@/lib/transcriber/transcriber';
 import { changeDraft, clipsPrefix, findDraft, putDraft } from './drafts.store';
-import { isBlank, withSpoken, type Draft } from './drafts/draft';
-import { currentLists, isTooLong } from './drafts/parse-draft';
+import { isBlank, isTooLong, withSpoken, type Draft } from './drafts/draft';
+import { liveLists } from './list-target';
+import { useRecords } from './records.store';
 
-export const LIMIT_WARNING_SEC = 100;
+const LIMIT_WARNING_SEC = 100;
 
 export interface DictationState {
   /** `recording` keeps only sound, because no recogniser can run; `failure` then says why. */
@@ -51,13 +53,14 @@ export function dictate(draft: Draft, { onChange, onLevel, onDone }: DictationLi
   let base = draft;
   let startedAt: number | null = null;
   let stopRecording: (() => void) | null = null;
-  let hasWords = false;
+  let written: string | null = null;
+  let isDone = false;
   let isStopped = false;
   let isInterrupted = false;
   let markEnded = (): void => undefined;
 
   const transcriber = createDeviceTranscriber({
-    hints: currentLists().map(({ name }) => name),
+    hints: liveLists(useRecords.getState().tables.list).map(({ name }) => name),
     onListening: (plan) => begin({ phase: 'listening', plan }),
     onLevel,
     onSilence: () => onChange({ failure: 'no-speech' }),
@@ -93,7 +96,9 @@ export function dictate(draft: Draft, { onChange, onLevel, onDone }: DictationLi
 
   function onWords(words: Words): void {
     const spoken = withSpoken(base, words);
-    hasWords = spoken.text.trim() !== '';
+    // Words that arrive after Stop must not undo what has been typed since.
+    if (findDraft(base.id)?.text !== (written ?? base.text)) return;
+    written = spoken.text;
     changeDraft(base.id, (current) => ({ ...current, ...spoken, durationSec: secondsSoFar() }));
     onChange({ failure: null, settledChars: spoken.text.length - words.text.length + words.settledChars });
     if (isTooLong({ ...base, ...spoken })) stop();
@@ -121,15 +126,13 @@ export function dictate(draft: Draft, { onChange, onLevel, onDone }: DictationLi
         else begin({ phase: 'recording', failure: cause });
       });
       const uri = await finishRecording();
-      const clips = uri === null ? [] : [await keepClip(uri, clipsPrefix(base.id) + Date.now())];
+      const clips = uri === null ? [] : [await keepClip(uri, clipsPrefix() + newId())];
       changeDraft(base.id, (current) => ({ ...current, clips: [...current.clips, ...clips] }));
     } catch {
       // The cause is still the thing to tell, and the text box is still there.
     }
     end(cause);
   }
-
-  let isDone = false;
 
   function reportDone(): void {
     if (isDone || isInterrupted) return;
@@ -149,7 +152,7 @@ export function dictate(draft: Draft, { onChange, onLevel, onDone }: DictationLi
     if (isStopped) return;
     isStopped = true;
     if (stopRecording) return stopRecording();
-    if (hasWords) reportDone();
+    if (written?.trim()) reportDone();
     transcriber.stop();
   }
 

@@ -25,6 +25,11 @@ export function derivedEntryId(listId: string, thingKey: string): string {
   return listMark(listId) + uuidFromName(thingKey, listId).slice(LIST_MARK_CHARS);
 }
 
+/** The same wherever a draft is saved, so that saving it twice makes each item once. */
+export function derivedCardId(captureId: string, reading: string): string {
+  return uuidFromName(reading, captureId);
+}
+
 /** Derived ids can be predicted, so each is reserved for the user or the list that it derives from. */
 export function mayUseListId(userId: string, listId: string): boolean {
   return uuidVersion(listId) !== DERIVED_VERSION || isOnDemandList(userId, listId);

@@ -1,9 +1,9 @@
 import { isWholeDay, zoneCity, type ItemType } from '@organizer/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import { Sheet } from '@/components/ui/Sheet';
 import { endOf, wallOf, withClock, withDay, withEnd, withZone, type DatedTiming } from '@/lib/timing-edits';
+import { DoneButton } from './DoneButton';
 import { PickerLine } from './PickerLine';
 import { SwitchLine } from './SwitchLine';
 import { ZoneSheet } from './ZoneSheet';
@@ -69,7 +69,7 @@ export function FullDateSheet({ type, initial, onDone, onCancel }: FullDateSheet
           onPress={() => setIsChoosingZone(true)}
         />
       )}
-      <Button label="Done" onPress={() => onDone(timing)} />
+      <DoneButton onPress={() => onDone(timing)} />
     </Sheet>
   );
 }

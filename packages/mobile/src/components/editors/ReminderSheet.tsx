@@ -12,7 +12,6 @@ import {
   type WallTime,
 } from '@organizer/shared';
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Choice } from '@/components/ui/Choice';
 import { ErrorLine } from '@/components/ui/ErrorLine';
@@ -20,6 +19,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { formatLead, MINUTES_PER_DAY } from '@/lib/format-schedule';
 import type { DatedTiming } from '@/lib/timing-edits';
 import { ChipRow } from './ChipRow';
+import { DoneButton } from './DoneButton';
 import { PickerLine } from './PickerLine';
 import { SwitchLine } from './SwitchLine';
 
@@ -52,7 +52,7 @@ function ExactReminderSheet({ timing, onChoose, onClose }: ReminderSheetProps): 
       <PickerLine mode="date" label="Day" value={ring} onChange={setRing} />
       {!isWholeDay(timing.at) && <PickerLine mode="time" label="Time" value={ring} onChange={setRing} />}
       <ErrorLine message={isUsable ? undefined : 'Pick a moment in the year before it is due.'} />
-      <Button label="Done" disabled={!isUsable} onPress={() => onChoose({ ...timing, remindMin })} />
+      <DoneButton disabled={!isUsable} onPress={() => onChoose({ ...timing, remindMin })} />
     </Sheet>
   );
 }

@@ -1,7 +1,6 @@
 import { addDaysTo, dayOfMoment, repeatParts, weekdayOf, type Timing } from '@organizer/shared';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Choice } from '@/components/ui/Choice';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,8 +9,8 @@ import { Text } from '@/components/ui/Text';
 import { formatRepeat } from '@/lib/format-repeat';
 import { formatWeekday } from '@/lib/format-time';
 import { WEEKDAY_CODES, weekdayCode, withRepeat, type DatedTiming } from '@/lib/timing-edits';
-import { space } from '@/theme/scale';
 import { ChipRow } from './ChipRow';
+import { DoneButton } from './DoneButton';
 
 const UNITS = { DAILY: 'Days', WEEKLY: 'Weeks', MONTHLY: 'Months', YEARLY: 'Years' };
 const LONGEST_INTERVAL = 99;
@@ -82,7 +81,7 @@ function CustomRepeatSheet({ timing, onChoose, onClose }: RepeatSheetProps): Rea
           ))}
         </ChipRow>
       )}
-      <Button label="Done" onPress={() => onChoose(withRepeat(timing, rule))} style={styles.done} />
+      <DoneButton onPress={() => onChoose(withRepeat(timing, rule))} />
     </Sheet>
   );
 }
@@ -120,5 +119,4 @@ export function RepeatSheet({ timing, onChoose, onClose }: RepeatSheetProps): Re
 const styles = StyleSheet.create({
   stepper: { flexDirection: 'row', alignItems: 'center' },
   summary: { flex: 1 },
-  done: { marginTop: space.md },
 });

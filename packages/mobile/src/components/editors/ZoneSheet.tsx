@@ -1,5 +1,6 @@
 import { searchZones, toWall, zoneCity } from '@organizer/shared';
 import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Choice } from '@/components/ui/Choice';
 import { Input } from '@/components/ui/Input';
 import { Sheet } from '@/components/ui/Sheet';
@@ -7,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { deviceZone } from '@/lib/device';
 import { formatClock } from '@/lib/format-time';
+import { space } from '@/theme/scale';
 
 // Each row asks the phone for a zone's offset, which is slow.
 const MOST_ROWS = 6;
@@ -46,6 +48,7 @@ export function ZoneSheet({ zone, onChoose, onClose, title = 'Time zone' }: Zone
         autoCorrect={false}
         value={query}
         onChangeText={setQuery}
+        style={styles.search}
       />
       {rows.map((row) => (
         <Choice
@@ -60,3 +63,5 @@ export function ZoneSheet({ zone, onChoose, onClose, title = 'Time zone' }: Zone
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ search: { marginTop: space.xs, marginBottom: space.sm } });

@@ -1,10 +1,39 @@
-import { MINUTE_MS } from '@organizer/shared';
+import { LIMITS, MINUTE_MS, type ItemType, type Timing } from '@organizer/shared';
 import type { Words } from '@/lib/transcriber/transcriber';
+import type { ListTarget } from '../list-target';
 
 /** A stretch of the text that was said in one go; its "tomorrow" counts from `at`. */
 interface Sitting {
   start: number;
   at: string;
+}
+
+export interface DraftCard {
+  /** Becomes the item's id. */
+  id: string;
+  /** The ids of the parser's cards that this one came from. */
+  sources: string[];
+  /** What was said, for as long as the card still matches it. */
+  words: string | null;
+  type: ItemType | 'entry';
+  title: string;
+  body: string | null;
+  timing: Timing;
+  list: ListTarget | null;
+  soundsLikeAction: boolean;
+  /** "Tomorrow" was said in the small hours. */
+  mayMeanToday: boolean;
+  /** The user has said that a date in the past is right. */
+  keepsPastDate: boolean;
+}
+
+/** The cards as the user has edited them. */
+export interface Review {
+  /** The text that they were read from. */
+  text: string;
+  /** Every card that the parser found in it, so that a deleted one stays deleted. */
+  parsedIds: string[];
+  cards: DraftCard[];
 }
 
 /** Words that have not been through Review yet. They stay on this device. */
@@ -19,14 +48,17 @@ export interface Draft {
   listId: string | null;
   /** Recordings made while no recogniser could run. */
   clips: string[];
+  review: Review | null;
 }
 
 export function emptyDraft(id: string, listId: string | null, now: number): Draft {
   const sittings: Draft['sittings'] = [{ start: 0, at: new Date(now).toISOString() }];
-  return { id, text: '', pauses: [], sittings, durationSec: 0, listId, clips: [] };
+  return { id, text: '', pauses: [], sittings, durationSec: 0, listId, clips: [], review: null };
 }
 
 export const isBlank = ({ text, clips }: Draft): boolean => text.trim() === '' && clips.length === 0;
+
+export const isTooLong = ({ text }: Draft): boolean => text.length > LIMITS.transcriptChars;
 
 /** Words added at the end from now on were said at `now`. */
 export function resumed(draft: Draft, now: number): Draft {

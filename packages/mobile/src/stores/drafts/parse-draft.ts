@@ -1,13 +1,8 @@
-import { LIMITS, parseTranscript, type Card, type List } from '@organizer/shared';
+import { parseTranscript, type Card } from '@organizer/shared';
 import { deviceLocale } from '@/lib/device';
+import { liveLists, usualTarget } from '../list-target';
 import { selectProfile, useRecords } from '../records.store';
-import type { Draft } from './draft';
-
-export function currentLists(): List[] {
-  return [...useRecords.getState().tables.list.values()].filter(({ deletedAt }) => deletedAt === null);
-}
-
-export const isTooLong = ({ text }: Draft): boolean => text.length > LIMITS.transcriptChars;
+import { isTooLong, type Draft } from './draft';
 
 /**
  * Each sitting is read with its own clock, but always as part of the whole text,
@@ -15,13 +10,15 @@ export const isTooLong = ({ text }: Draft): boolean => text.length > LIMITS.tran
  */
 export function parseDraft(draft: Draft): Card[] {
   if (isTooLong(draft)) return [];
-  const lists = currentLists();
+  const records = useRecords.getState();
+  const lists = liveLists(records.tables.list);
   const request = {
     text: draft.text,
     pauses: draft.pauses,
-    zone: selectProfile(useRecords.getState()).homeZone,
+    zone: selectProfile(records).homeZone,
     locale: deviceLocale(),
     lists,
+    groceryList: usualTarget(records.tables, 'grocery').name,
     into: lists.find(({ id }) => id === draft.listId)?.name,
   };
   return draft.sittings.flatMap(({ start, at }, index) => {

@@ -1,0 +1,23 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { titleSchema } from '@organizer/shared';
+import { useMemo } from 'react';
+import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { DraftCard } from '@/hooks/queries/useDraft';
+
+const resolver = zodResolver(z.object({ titles: z.record(z.string(), titleSchema) }));
+
+interface ReviewValues {
+  /** By card id. Everything else on a card is picked from choices, so it cannot be wrong. */
+  titles: Record<string, string>;
+}
+
+export type ReviewControl = Control<ReviewValues>;
+
+export function useReviewForm(cards: DraftCard[]): UseFormReturn<ReviewValues> {
+  const values = useMemo(
+    () => ({ titles: Object.fromEntries(cards.map(({ id, title }) => [id, title])) }),
+    [cards],
+  );
+  return useForm({ resolver, values, mode: 'onChange', resetOptions: { keepErrors: true } });
+}
