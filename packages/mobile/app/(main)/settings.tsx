@@ -5,6 +5,7 @@ import { TopBar } from '@/components/common/TopBar';
 import { RecentlyDeletedLine } from '@/components/item/RecentlyDeletedLine';
 import { NotificationLines } from '@/components/reminders/NotificationLines';
 import { AccountLines } from '@/components/settings/AccountLines';
+import { CaptureLines } from '@/components/settings/CaptureLines';
 import { GoogleLines } from '@/components/settings/GoogleLines';
 import { DefaultReminderLine, DisplayNameLine, HomeZoneLine } from '@/components/settings/ProfileLines';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
@@ -19,6 +20,9 @@ export default function SettingsScreen(): ReactElement {
         <SettingsGroup title="You">
           <DisplayNameLine />
           <HomeZoneLine />
+        </SettingsGroup>
+        <SettingsGroup title="Capture">
+          <CaptureLines />
         </SettingsGroup>
         <SettingsGroup title="Reminders">
           <DefaultReminderLine />

@@ -17,3 +17,7 @@ export function openItem(id: string): void {
 export function openList(id: string): void {
   router.navigate(`/list/${id}`);
 }
+
+export function openReview(draftId: string): void {
+  router.navigate({ pathname: '/review', params: { draft: draftId } });
+}

@@ -62,7 +62,6 @@ const useStyles = themedStyles((palette) => ({
     gap: space.md,
     minHeight: size.row,
     marginTop: space.sm,
-    marginHorizontal: space.gutter,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.card,

@@ -22,10 +22,12 @@ export function RingingCard(): ReactElement | null {
         </Tap>
         <IconButton icon="close" label="Dismiss reminder" onPress={() => answer(alarm.id, 'dismiss')} />
       </View>
-      <View style={styles.actions}>
-        <Chip isSet icon="checkmark" label="Done" onPress={() => answer(alarm.id, 'done')} />
-        <Chip label={`Snooze ${SNOOZE_MINUTES} min`} onPress={() => answer(alarm.id, 'snooze')} />
-      </View>
+      {!alarm.onlyOpens && (
+        <View style={styles.actions}>
+          <Chip isSet icon="checkmark" label="Done" onPress={() => answer(alarm.id, 'done')} />
+          <Chip label={`Snooze ${SNOOZE_MINUTES} min`} onPress={() => answer(alarm.id, 'snooze')} />
+        </View>
+      )}
     </View>
   );
 }

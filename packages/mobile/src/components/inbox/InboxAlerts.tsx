@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { WaitingDrafts } from '@/components/capture/WaitingDrafts';
 import { BannerBar } from '@/components/common/BannerBar';
 
 /** What waits for the user, above the groups and above the empty Inbox alike. */
@@ -6,6 +7,7 @@ export function InboxAlerts(): ReactElement {
   return (
     <>
       <BannerBar />
+      <WaitingDrafts />
     </>
   );
 }

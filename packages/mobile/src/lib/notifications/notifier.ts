@@ -47,10 +47,16 @@ export const notifier: Notifier = {
 
   scheduledIds: async () =>
     (await Notifications.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
-  schedule: ({ id, time, title, body }) =>
+  schedule: ({ id, time, title, body, onlyOpens }) =>
     Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, sound: true, categoryIdentifier: CATEGORY, interruptionLevel: 'timeSensitive' },
+      content: {
+        title,
+        body,
+        sound: true,
+        categoryIdentifier: onlyOpens ? undefined : CATEGORY,
+        interruptionLevel: 'timeSensitive',
+      },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: new Date(time),

@@ -7,6 +7,8 @@ export interface Alarm {
   time: number;
   title: string;
   body: string;
+  /** It has no Done and no Snooze. */
+  onlyOpens?: boolean;
 }
 
 export interface NotifierEvents {

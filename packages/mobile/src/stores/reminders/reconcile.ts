@@ -1,10 +1,12 @@
-import { DAY_MS, upcomingRings, type Item } from '@organizer/shared';
+import { DAY_MS, MOST_RINGS, upcomingRings, type Item } from '@organizer/shared';
 import { notifier } from '@/lib/notifications/notifier';
 import type { Alarm } from '@/lib/notifications/types';
 import { loadDeviceMemory, type DeviceMemory } from '../device-memory.store';
+import { draftsLoaded } from '../drafts.store';
 import { selectProfile, useRecords } from '../records.store';
 import { useSession } from '../session.store';
 import { isStillDue, subjectOf, toAlarm } from './alarms';
+import { draftAlarms, isDraftAlarm, waitingDraftOf } from './draft-alarms';
 import { reportReminderFailure, reportReminderStatus } from './status';
 
 /**
@@ -20,6 +22,8 @@ function isUnanswered(
   { answeredAt }: DeviceMemory,
 ): boolean {
   const subject = subjectOf(alarmId);
+  if (isDraftAlarm(subject))
+    return !!waitingDraftOf(subject) && subject.time > (answeredAt[subject.itemId] ?? 0);
   const item = items.get(subject.itemId);
   if (!isStillDue(subject, item)) return false;
   const snoozedUntil = item.snoozedUntil === null ? 0 : Date.parse(item.snoozedUntil);
@@ -49,6 +53,7 @@ async function reconcile(): Promise<void> {
   const [memory, permission] = await Promise.all([
     loadDeviceMemory(session.profile.id),
     notifier.permission(),
+    draftsLoaded(),
   ]);
   const records = useRecords.getState();
   const items = records.tables.item;
@@ -57,7 +62,9 @@ async function reconcile(): Promise<void> {
   reportReminderStatus(permission, rings.length > 0);
 
   const canRing = permission === 'granted' || notifier.ringsInPage;
-  const alarms = canRing ? rings.map((ring) => toAlarm(ring, selectProfile(records).homeZone)) : [];
+  const ofItems = canRing ? rings.map((ring) => toAlarm(ring, selectProfile(records).homeZone)) : [];
+  const ofDrafts = permission === 'granted' ? draftAlarms(now) : [];
+  const alarms = [...ofItems, ...ofDrafts].sort((a, b) => a.time - b.time).slice(0, MOST_RINGS);
   const wanted = new Set(alarms.map(({ id }) => id));
   // An alarm that is overdue but has not rung, as on a dozing phone, is better late than never.
   const isLate = (id: string): boolean => {

@@ -2,6 +2,7 @@ import type { Item } from '@organizer/shared';
 import { notifier } from '@/lib/notifications/notifier';
 import { useRecords, type RecordsState } from '../records.store';
 import { answerAlarm } from './answer';
+import { watchDrafts } from './draft-alarms';
 import { reconcileReminders } from './reconcile';
 import { onReminderSaved, reportReminderFailure, useReminderStatus } from './status';
 
@@ -25,6 +26,7 @@ export function watchReminders(): () => void {
       reconcile();
     }),
     useReminderStatus.subscribe(({ isAsking }, before) => before.isAsking && !isAsking && reconcile()),
+    watchDrafts(reconcile),
     notifier.listen({ onRing: reconcile, onAnswer: (id, kind) => void answerAlarm(id, kind) }),
   ];
   return () => stops.forEach((stop) => stop());
