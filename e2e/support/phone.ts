@@ -1,4 +1,4 @@
-import type { Browser, BrowserContextOptions, Page } from '@playwright/test';
+import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import { freshEmail } from './account';
 import { PHONE } from './browser';
 import type { Server } from './server';
@@ -15,7 +15,8 @@ export async function newPhone(browser: Browser, server: Server, { now, ...optio
   return context.newPage();
 }
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
+export const button = (page: Page | Locator, name: string | RegExp) =>
+  page.getByRole('button', { name, exact: true });
 
 /** Fills in the sign-in screen that is showing. */
 export async function enterEmailAndCode(page: Page, server: Server, email: string) {

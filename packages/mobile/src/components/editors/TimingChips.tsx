@@ -45,7 +45,7 @@ export function TimingChips({ type, timing, onChange }: TimingChipsProps): React
               timing.remindMin === null
                 ? null
                 : formatLead(timing.remindMin, isWholeDay(timing.at)) +
-                  (timing.keepReminding ? ', until done' : '')
+                  (timing.keepReminding ? ', and again' : '')
             }
             icon="notifications-outline"
             sheet={(close) => <ReminderSheet timing={timing} {...handlers(close)} />}
