@@ -46,6 +46,7 @@ export const formatWeekday = (day: string): string => format('weekday', Date.par
 /** "Thu, Jan 7 to Wed, Jan 13", or the one date when both are the same. */
 export function formatDateRange(first: string, last: string, today: string): string {
   return [...new Set([first, last])].map((day) => formatDate(day, today)).join(' to ');
+}
 
 /** "Thursday" */
 export const formatLongWeekday = (day: string): string => format('longWeekday', Date.parse(day));
