@@ -4,13 +4,13 @@ import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/common/Blank';
 import { GroupHeading } from '@/components/common/GroupHeading';
-import { linesOf, type Line } from '@/hooks/lists/lines';
+import { linesOf, movableEntries, type Line } from '@/hooks/lists/lines';
 import type { ArrangedList } from '@/hooks/lists/useArrangement';
 import { useReveal } from '@/hooks/lists/useReveal';
 import { useRowDrag } from '@/hooks/lists/useRowDrag';
 import { size, space } from '@/theme/scale';
 import { BasketHeading, Finish } from './Basket';
-import { DragHandle } from './DragHandle';
+import { DragHandle, DragRail } from './DragRail';
 import { EntryRow } from './EntryRow';
 import { KINDS } from './kinds';
 import { PrivateItem } from './PrivateItem';
@@ -32,6 +32,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
   const listRef = useRef<FlashListRef<Line>>(null);
   const { drag, dragger } = useRowDrag(listRef);
   const lines = useMemo(() => linesOf(arrangement, drag), [arrangement, drag]);
+  const movable = movableEntries(arrangement);
   const lifted = drag && lines[drag.to];
   useReveal(listRef, lines);
 
@@ -41,7 +42,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
         case 'entry':
           return (
             <EntryRow line={line} list={list} isEditing={isEditing} onOptions={onOptions}>
-              {isEditing && line.drag && <DragHandle line={line} dragger={dragger} />}
+              {isEditing && line.drag && <DragHandle />}
             </EntryRow>
           );
         case 'item':
@@ -54,7 +55,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
           return <BasketHeading list={list} arrangement={arrangement} toggleBasket={toggleBasket} />;
       }
     },
-    [list, arrangement, toggleBasket, isEditing, onOptions, dragger],
+    [list, arrangement, toggleBasket, isEditing, onOptions],
   );
 
   if (lines.length === 0) {
@@ -78,6 +79,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
         keyboardDismissMode="interactive"
         contentContainerStyle={list.kind === 'grocery' ? styles.content : styles.contentWithoutHeadings}
       />
+      {isEditing && movable.length > 0 && <DragRail card={movable} dragger={dragger} />}
       {lifted?.type === 'entry' && (
         <Animated.View aria-hidden style={[styles.lifted, { transform: [{ translateY: dragger.top }] }]}>
           {renderLine({ item: { ...lifted, card: [lifted.placed], place: 0, drag: 'movable' } })}

@@ -31,4 +31,7 @@ export function EntryWords({
   );
 }
 
-const styles = StyleSheet.create({ words: { flex: 1 }, struck: { textDecorationLine: 'line-through' } });
+const styles = StyleSheet.create({
+  words: { flex: 1, minWidth: 0 },
+  struck: { textDecorationLine: 'line-through' },
+});

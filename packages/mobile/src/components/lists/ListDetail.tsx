@@ -7,6 +7,7 @@ import { ListSharing } from '@/components/sharing/ListSharing';
 import { LastUpdated } from '@/components/sync/LastUpdated';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
+import { movableEntries } from '@/hooks/lists/lines';
 import { useArrangement } from '@/hooks/lists/useArrangement';
 import { useListNews } from '@/hooks/lists/useListNews';
 import { useEntry } from '@/hooks/queries/useLists';
@@ -54,7 +55,7 @@ export function ListDetail({ list }: { list: List }): ReactElement {
         <EntrySheet
           entry={chosen}
           list={list}
-          neighbours={arrangement.groups.find(({ aisle }) => aisle === null)?.entries ?? []}
+          neighbours={movableEntries(arrangement)}
           onClose={() => setChosenId('')}
         />
       )}

@@ -34,6 +34,10 @@ const heading = (title: string): Line => ({ type: 'heading', key: title, title }
 const cardLines = (card: Entry[]): EntryLine[] =>
   card.map((placed, place) => ({ type: 'entry', key: placed.id, placed, card, place }));
 
+/** The entries whose order is the user's to change; none on a list that goes by aisle. */
+export const movableEntries = ({ groups }: Arrangement): Entry[] =>
+  groups.find(({ aisle }) => aisle === null)?.entries ?? [];
+
 function movableLines(card: Entry[], drag: Drag | null): EntryLine[] {
   return cardLines(drag ? moved(card, drag.from, drag.to) : card).map((line) => ({
     ...line,

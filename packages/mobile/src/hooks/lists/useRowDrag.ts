@@ -1,10 +1,11 @@
+import type { Entry } from '@organizer/shared';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useState, type RefObject } from 'react';
 import { Animated } from 'react-native';
 import { feelTick } from '@/lib/haptics';
 import { size } from '@/theme/scale';
 import { reorder } from '../mutations/entry-actions';
-import type { Drag, EntryLine, Line } from './lines';
+import type { Drag, Line } from './lines';
 
 const FRAME_MS = 16;
 /** The share of its depth into the edge that the list scrolls by in a frame. */
@@ -13,10 +14,16 @@ const SCROLL_RATE = 0.2;
 export interface RowDragger {
   /** Where the lifted row floats, from the top of the list's window. */
   top: Animated.Value;
-  lift: (line: EntryLine, fingerY: number) => void;
+  /** Takes hold of the row of `card` that is under the finger, which is also measured from there. */
+  lift: (card: Entry[], fingerY: number) => void;
   move: (fingerY: number) => void;
   /** Ends the drag, and keeps the new order unless the gesture was cut short. */
   release: (isKept: boolean) => void;
+}
+
+function rowInWindow(view: FlashListRef<Line>, index: number): { top: number; height: number } {
+  const { y = NaN, height = 0 } = view.getLayout(index) ?? {};
+  return { top: y + view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset(), height };
 }
 
 function createDragger(
@@ -39,8 +46,8 @@ function createDragger(
       view.scrollToOffset({ offset: Math.max(scrolled + depth * SCROLL_RATE, 0), animated: false });
 
     const middleOf = (place: number): number => {
-      const { y = NaN, height: rowHeight = 0 } = view.getLayout(place) ?? {};
-      return y + rowHeight / 2 + view.getFirstItemOffset() - scrolled;
+      const row = rowInWindow(view, place);
+      return row.top + row.height / 2;
     };
     let { to } = drag;
     while (to < drag.card.length - 1 && rowTop + height > middleOf(to + 1)) to += 1;
@@ -52,18 +59,17 @@ function createDragger(
 
   return {
     top,
-    lift({ card, place }, fingerY) {
+    lift(card, fingerY) {
       const view = listRef.current;
-      const layout = view?.getLayout(place);
-      if (!view || !layout || held) return;
-      const rowTop = layout.y + view.getFirstItemOffset() - view.getAbsoluteLastScrollOffset();
-      held = {
-        drag: { card, from: place, to: place },
-        grip: fingerY - rowTop,
-        height: layout.height,
-        fingerY,
-      };
-      top.setValue(rowTop);
+      if (!view || held) return;
+      const place = card.findIndex((_, index) => {
+        const row = rowInWindow(view, index);
+        return row.top <= fingerY && fingerY < row.top + row.height;
+      });
+      if (place < 0) return;
+      const row = rowInWindow(view, place);
+      held = { drag: { card, from: place, to: place }, grip: fingerY - row.top, height: row.height, fingerY };
+      top.setValue(row.top);
       frames = setInterval(() => step(view), FRAME_MS);
       feelTick();
       show(held.drag);
