@@ -4,7 +4,7 @@ import type { Prisma } from '../../generated/client';
 /** An open, migrated database: the embedded one or a PostgreSQL server. */
 export abstract class Connection {
   abstract readonly adapter: NonNullable<Prisma.PrismaClientOptions['adapter']>;
-  /** Only on PostgreSQL, where it also carries live events between instances. */
-  abstract readonly pool?: pg.Pool;
+  /** How to reach PostgreSQL, which also carries live events between instances. */
+  abstract readonly postgres?: pg.ClientConfig;
   abstract close(): Promise<void>;
 }

@@ -11,10 +11,11 @@ type Result = pg.QueryResult<{ name: string }>;
 const logger = new Logger('Database');
 
 export async function connectPostgres(connectionString: string): Promise<Connection> {
-  const pool = new pg.Pool({ connectionString, options: '-c timezone=UTC', connectionTimeoutMillis: 20_000 });
-  // Without listeners, a connection that the database drops would end the process.
+  const postgres = { connectionString, options: '-c timezone=UTC', connectionTimeoutMillis: 20_000 };
+  const pool = new pg.Pool(postgres);
+  // Without listeners, a connection that the database drops would end the process. The pool repeats its clients' errors.
   const report = (error: Error): void => logger.error(describeFailure(error));
-  pool.on('error', report).on('connect', (client) => client.on('error', report));
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', report));
 
   const client = await pool.connect().catch((error: Error) => {
     throw new StartupError(
@@ -27,5 +28,5 @@ export async function connectPostgres(connectionString: string): Promise<Connect
   } finally {
     client.release(true);
   }
-  return { adapter: new PrismaPg(pool), pool, close: () => pool.end() };
+  return { adapter: new PrismaPg(pool), postgres, close: () => pool.end() };
 }

@@ -1,4 +1,4 @@
-import { Logger } from '@nestjs/common';
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import {
   type OnGatewayConnection,
   type OnGatewayInit,
@@ -6,13 +6,13 @@ import {
   WebSocketServer,
 } from '@nestjs/websockets';
 import type { LiveEvent, LiveNotice } from '@organizer/shared';
-import { createAdapter } from '@socket.io/postgres-adapter';
 import type { DefaultEventsMap, Server, Socket } from 'socket.io';
 import { describeFailure } from '../../common/describe-failure';
 import { Refusal } from '../../common/refusal';
 import { Connection } from '../database/connection';
 import { DatabaseService } from '../database/database.service';
 import { type Caller, SessionsService } from '../sessions/sessions.service';
+import { relayThroughPostgres } from './postgres-relay';
 
 type Events = Record<LiveEvent, (notice: LiveNotice) => void>;
 type LiveServer = Server<DefaultEventsMap, Events, DefaultEventsMap, Caller>;
@@ -23,8 +23,9 @@ type LiveSocket = Socket<DefaultEventsMap, Events, DefaultEventsMap, Caller>;
  * each named by its id. Only the server moves sockets between rooms; it listens to no event.
  */
 @WebSocketGateway({ cors: { origin: '*' }, serveClient: false, maxHttpBufferSize: 4096 })
-export class LiveGateway implements OnGatewayInit, OnGatewayConnection {
+export class LiveGateway implements OnGatewayInit, OnGatewayConnection, OnApplicationShutdown {
   private readonly logger = new Logger('Live');
+  private stopRelay?: () => Promise<void>;
 
   @WebSocketServer()
   private readonly server!: LiveServer;
@@ -36,8 +37,8 @@ export class LiveGateway implements OnGatewayInit, OnGatewayConnection {
   ) {}
 
   afterInit(server: LiveServer): void {
-    const { pool } = this.connection;
-    if (pool) server.adapter(createAdapter(pool, { errorHandler: (error) => this.report(error) }));
+    const { postgres } = this.connection;
+    if (postgres) this.stopRelay = relayThroughPostgres(server, postgres, (error) => this.report(error));
     server.use((socket, next) => {
       this.sessions.identify(socket.handshake.auth.token).then(
         (caller) => {
@@ -61,6 +62,10 @@ export class LiveGateway implements OnGatewayInit, OnGatewayConnection {
       this.report(error);
       socket.conn.close();
     }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.stopRelay?.();
   }
 
   announce(event: LiveEvent, scopeId: string): void {
