@@ -59,19 +59,17 @@ export async function backUp(db: DatabaseService, file: string): Promise<number>
 }
 
 /** Splits on line feeds alone: `readline` also breaks at separators that users' text may hold. */
-async function* linesOf(file: string): AsyncGenerator<string> {
-  const text = createReadStream(file).compose(createGunzip()) as Readable;
+async function* linesOf(chunks: AsyncIterable<string>): AsyncGenerator<string> {
   let rest = '';
-  for await (const chunk of text.setEncoding('utf8')) {
-    const [first, ...more] = (chunk as string).split('\n');
+  for await (const chunk of chunks) {
+    const [first, ...more] = chunk.split('\n');
     const lines = [rest + first, ...more];
     rest = lines.pop() ?? '';
     yield* lines;
   }
 }
 
-async function load(tx: Queryable, file: string): Promise<void> {
-  const lines = linesOf(file);
+async function load(tx: Queryable, file: string, lines: AsyncGenerator<string>): Promise<void> {
   const header = String((await lines.next()).value);
   if (!header.startsWith(HEADER)) throw new StartupError(`${file} is not a backup of this server.`);
   if (header !== (await headerOf(tx))) {
@@ -82,7 +80,8 @@ async function load(tx: Queryable, file: string): Promise<void> {
     const [table = '', rows] = line.split('\t');
     if (!TABLES.includes(table)) throw new StartupError(`${file} is damaged. Nothing was restored.`);
     await tx.$executeRaw`
-      INSERT INTO ${quoted(table)} SELECT * FROM jsonb_populate_recordset(NULL::${quoted(table)}, ${rows}::text::jsonb)`;
+      INSERT INTO ${quoted(table)}
+      SELECT * FROM jsonb_populate_recordset(NULL::${quoted(table)}, ${rows}::text::jsonb)`;
   }
 }
 
@@ -93,14 +92,18 @@ export async function restore(db: DatabaseService, file: string): Promise<number
       'This database already has accounts. Restore into a new DATA_DIR or an empty database.',
     );
   }
-  await db
-    .$transaction((tx) => load(tx, file), { timeout: DAY_MS })
-    .catch((error: unknown) => {
-      if (error instanceof StartupError) throw error;
-      const code = errorCode(error);
-      const cause = code?.startsWith('Z_') ? 'it is damaged, or is not a backup' : code;
-      throw new StartupError(`Cannot restore ${file} (${cause}). Nothing was restored.`);
-    });
+  const text = createGunzip().setEncoding('utf8');
+  // A failure to read or unzip reaches `load` through the text, which rolls the transaction back.
+  pipeline(createReadStream(file), text).catch(() => undefined);
+  try {
+    await db.$transaction((tx) => load(tx, file, linesOf(text)), { timeout: DAY_MS });
+  } catch (error) {
+    text.destroy();
+    if (error instanceof StartupError) throw error;
+    const code = errorCode(error);
+    const cause = code?.startsWith('Z_') ? 'it is damaged, or is not a backup' : code;
+    throw new StartupError(`Cannot restore ${file} (${cause}). Nothing was restored.`);
+  }
   await db.$executeRaw`ANALYZE`;
   return db.user.count();
 }
