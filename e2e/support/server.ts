@@ -6,7 +6,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
 
-const MAIN = fileURLToPath(new URL('../../packages/api/dist/main.js', import.meta.url));
+export const MAIN = fileURLToPath(new URL('../../packages/api/dist/main.js', import.meta.url));
 
 export type Server = Awaited<ReturnType<typeof startServer>>;
 
@@ -36,15 +36,21 @@ export async function startServer(settings: Record<string, string> = {}) {
     return (await printed(/http:\/\/[\w.]+:\d+/, from))[0];
   }
 
-  async function halt() {
-    child.kill();
-    await once(child, 'exit');
+  /** Gives the exit status. */
+  async function halt(signal = 'SIGTERM') {
+    if (child.exitCode === null && child.signalCode === null) {
+      child.kill(signal);
+      await once(child, 'exit');
+    }
+    return child.exitCode;
   }
 
   const url = await launch('0');
   return {
     url,
     log,
+    dataDir,
+    halt,
     /** Runs `ask`, which requests a code for `email`, and reads that code off the server's terminal. */
     async codeFor(email: string, ask: () => Promise<unknown>) {
       const from = log.length;
