@@ -1,4 +1,4 @@
-import { noTiming, toSchedule, toWall } from '@organizer/shared';
+import { noTiming, toSchedule } from '@organizer/shared';
 import { formatRepeat } from '@/lib/format-repeat';
 import { groupItems } from '@/stores/inbox/groups';
 import { inboxLines } from '@/stores/inbox/lines';
@@ -21,7 +21,7 @@ function item(type, title, timing = {}) {
 
 /** The Inbox as a reader would say it. */
 function read(items, { now = NOW, zone = ZONE, ...view } = {}) {
-  const groups = groupItems(items, now, toWall(now, zone).day, zone);
+  const groups = groupItems(items, now, zone);
   return inboxLines(groups, { folded: [], expanded: [], justSaved: new Set(), ...view }).map((line) => {
     if (line.kind === 'heading') return `# ${line.group}`;
     if (line.kind === 'more') return `+${line.count} ${line.group}`;

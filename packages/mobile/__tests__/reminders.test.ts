@@ -219,3 +219,13 @@ describe('when the phone moves to Berlin', () => {
     expect(scheduledTimes()[0]).toEqual(new Date('2027-03-11T08:00-05:00'));
   });
 });
+
+test('a reminder that the system refuses is reported, and tried again', async () => {
+  device.status = 'granted';
+  Notifications.scheduleNotificationAsync.mockRejectedValueOnce(new Error('Too many alarms.'));
+  await save(newItem('task', 'Stretch', dueAt('15:10')));
+  await reconcileReminders();
+  expect(banners()).toMatchObject([{ message: 'Reminders could not be set. Too many alarms.' }]);
+  await reconcileReminders();
+  expect([banners(), scheduledTimes()]).toEqual([[], [today('15:10')]]);
+});

@@ -52,8 +52,24 @@ function compile(repeat: string, wallStart: number, zone: string): RRuleTemporal
   return new RRuleTemporal({ rruleString: `DTSTART:${toStamp(wallStart)}\nRRULE:${text}`, ...WORK_LIMITS });
 }
 
-/** Null for a rule that turned out to be unusable, so that it is tried only once. */
-const compiled = new Map<string, RRuleTemporal | null>();
+function askRule(rule: RRuleTemporal, after: number, zone: string): number {
+  let wall: number | undefined = toWallMs(after, zone);
+  // Reminders go by whole minutes, and in the hour that clocks repeat a later wall time can be an earlier instant.
+  while ((wall = rule.next(new Date(wall - (wall % MINUTE_MS) + MINUTE_MS), true)?.epochMilliseconds)) {
+    if (wall > END_OF_DATES) break;
+    const start = fromWallMs(wall, zone);
+    if (start > after) return start;
+  }
+  return Infinity;
+}
+
+interface Series {
+  rule?: RRuleTemporal;
+  /** Stretches with no start in them before `next`. Screens and reminders ask about the same ones at every edit. */
+  gaps: { after: number; next: number }[];
+}
+
+const knownSeries = new Map<string, Series>();
 
 /** The rule's first start after `after`, both as they are stored. An unusable rule does not repeat. */
 function startAfter(
@@ -64,21 +80,19 @@ function startAfter(
   const ruleZone = allDay ? 'UTC' : zone;
   const first = repeatFrom ?? startAt ?? dueAt ?? '';
   const key = `${repeat} ${first} ${zone} ${allDay}`;
-  if (compiled.get(key) === null) return null;
-  try {
-    const rule = compiled.get(key) ?? compile(repeat, toWallMs(Date.parse(first), ruleZone), zone);
-    compiled.set(key, rule);
-    let wall: number | undefined = toWallMs(after, ruleZone);
-    // Reminders go by whole minutes, and in the hour that clocks repeat a later wall time can be an earlier instant.
-    while ((wall = rule.next(new Date(wall - (wall % MINUTE_MS) + MINUTE_MS), true)?.epochMilliseconds)) {
-      if (wall > END_OF_DATES) break;
-      const start = fromWallMs(wall, ruleZone);
-      if (start > after) return start;
+  const series = knownSeries.get(key) ?? { gaps: [] };
+  knownSeries.set(key, series);
+  let gap = series.gaps.find((each) => each.after <= after && after < each.next);
+  if (!gap) {
+    try {
+      series.rule ??= compile(repeat, toWallMs(Date.parse(first), ruleZone), zone);
+      gap = { after, next: askRule(series.rule, after, ruleZone) };
+    } catch {
+      gap = { after, next: Infinity };
     }
-  } catch {
-    compiled.set(key, null);
+    series.gaps = [gap, ...series.gaps.slice(0, MOST_IN_A_RANGE)];
   }
-  return null;
+  return gap.next === Infinity ? null : gap.next;
 }
 
 /**

@@ -75,17 +75,24 @@ export function upcomingRings(
     (item.reminderAt ?? '') > longPast ||
     (item.snoozedUntil ?? '') > longPast ||
     (item.repeat !== null && item.remindMin !== null);
-  const waiting = [...items].filter((item) => mayRing(item) && isOpen(item));
-  // One-off reminders go first: they bring the horizon near, and that keeps the repeats short.
-  for (const item of [
-    ...waiting.filter(({ repeat }) => !repeat),
-    ...waiting.filter(({ repeat }) => repeat),
-  ]) {
+  const repeating: Item[] = [];
+  const addItem = (item: Item): void => {
     snoozeRing(item).forEach(addWithFollowUps);
     for (const ring of firstRings(item, now)) {
       if (ring.time >= horizon()) break;
       addWithFollowUps(ring);
     }
+  };
+  // One-off reminders go first: they bring the horizon near, and that keeps the repeats short.
+  let horizonText: string | null = null;
+  for (const item of items) {
+    if (!mayRing(item) || !isOpen(item)) continue;
+    if (item.repeat !== null) repeating.push(item);
+    else if (horizonText === null || item.snoozedUntil !== null || (item.reminderAt ?? '') < horizonText) {
+      addItem(item);
+      if (nearest.length === MOST_RINGS) horizonText = new Date(horizon()).toISOString();
+    }
   }
+  repeating.forEach(addItem);
   return nearest;
 }

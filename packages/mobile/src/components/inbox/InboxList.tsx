@@ -1,12 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Inbox, InboxLine } from '@/hooks/queries/useInbox';
 import { size, space } from '@/theme/scale';
 import { InboxLineView } from './InboxLineView';
 
 /** Keeps the last row clear of "Type instead" and a notice above it. */
 const FOOT_ROOM = 2 * size.row + space.md;
+/** Time enough to answer the permission prompt. */
+const BANNER_FOLLOWS_MS = 20_000;
 
 /** Scrolls no further than it takes to show the rows from `first` to `last`; the first wins when they do not fit. */
 function reveal(list: FlashListRef<InboxLine>, first: number, last: number): void {
@@ -25,20 +27,28 @@ interface InboxListProps {
 
 export function InboxList({ inbox, lines, header }: InboxListProps): ReactElement {
   const list = useRef<FlashListRef<InboxLine>>(null);
-  const revealed = useRef<unknown>(null);
+  const [revealed, setRevealed] = useState<{ ids: ReadonlySet<string>; at: number } | null>(null);
+  const headerHeight = useRef(0);
   const { justSaved } = inbox;
 
   useEffect(() => {
-    if (revealed.current === justSaved) return;
+    if (revealed?.ids === justSaved) return;
     const places = lines.flatMap(({ key }, index) => (justSaved.has(key) ? [index] : []));
     if (places.length === 0) return;
     // A frame later the new rows have been measured.
     const frame = requestAnimationFrame(() => {
-      revealed.current = justSaved;
+      setRevealed({ ids: justSaved, at: Date.now() });
       if (list.current) reveal(list.current, Math.min(...places), Math.max(...places));
     });
     return () => cancelAnimationFrame(frame);
-  }, [lines, justSaved]);
+  }, [lines, justSaved, revealed]);
+
+  // A save can bring a banner after it, which would push the new rows out of view again.
+  const onHeaderLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+    const isSoonAfterSave = revealed !== null && Date.now() - revealed.at < BANNER_FOLLOWS_MS;
+    if (isSoonAfterSave && layout.height > headerHeight.current) setRevealed(null);
+    headerHeight.current = layout.height;
+  };
 
   return (
     <FlashList
@@ -48,7 +58,7 @@ export function InboxList({ inbox, lines, header }: InboxListProps): ReactElemen
       getItemType={({ kind }) => kind}
       renderItem={({ item }) => <InboxLineView line={item} inbox={inbox} />}
       maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={header}
+      ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,4 @@
-import { isOpen, toWall, type Item } from '@organizer/shared';
+import { isOpen, type Item } from '@organizer/shared';
 import { useState } from 'react';
 import { groupItems, inOrder, type Placed } from '@/stores/inbox/groups';
 import { selectProfile, useRecords } from '@/stores/records.store';
@@ -23,12 +23,7 @@ function planQueues(): Record<Stage, string[]> {
   const { homeZone } = selectProfile(records);
   const now = Date.now();
   const nowText = new Date(now).toISOString();
-  const { today, earlier, undated } = groupItems(
-    records.tables.item.values(),
-    now,
-    toWall(now, homeZone).day,
-    homeZone,
-  );
+  const { today, earlier, undated } = groupItems(records.tables.item.values(), now, homeZone);
   const idsOf = (group: Placed[]): string[] =>
     inOrder(group.filter(({ item }) => (item.snoozedUntil ?? '') <= nowText)).map(({ item }) => item.id);
   return { today: [...idsOf(today), ...idsOf(earlier)], undated: idsOf(undated) };

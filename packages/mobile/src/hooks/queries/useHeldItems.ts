@@ -1,9 +1,10 @@
 import type { Item } from '@organizer/shared';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { completeItem } from '@/stores/item-actions';
 import { clearNotice } from '@/stores/notice.store';
 import { useForeground } from '../useForeground';
+import { useToday } from '../useNow';
 
 export interface HeldItems {
   /** Each ticked item as it was before the tick. */
@@ -11,9 +12,10 @@ export interface HeldItems {
   toggle: (item: Item) => void;
 }
 
-/** Ticked rows stay where they are, and a second tap takes the tick back, until the user leaves the screen. */
+/** Ticked rows stay where they are, and a second tap takes the tick back, until the user leaves the screen or the day ends. */
 export function useHeldItems(): HeldItems {
   const [held, setHeld] = useState<ReadonlyMap<string, Item>>(new Map());
+  const today = useToday();
   const undos = useRef(new Map<string, () => void>());
 
   const releaseAll = useCallback(() => {
@@ -23,6 +25,7 @@ export function useHeldItems(): HeldItems {
   }, []);
   useFocusEffect(useCallback(() => releaseAll, [releaseAll]));
   useForeground(releaseAll);
+  useEffect(releaseAll, [releaseAll, today]);
 
   const toggle = useCallback((item: Item) => {
     const undo = undos.current.get(item.id);

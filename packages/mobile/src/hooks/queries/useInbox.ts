@@ -1,4 +1,4 @@
-import { toWall, type Item } from '@organizer/shared';
+import { type Item } from '@organizer/shared';
 import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { remember, useDeviceMemory } from '@/stores/device-memory.store';
@@ -49,7 +49,7 @@ export function useInbox(): Inbox {
   const groups = useMemo(() => {
     const asHeld = (item: Item): Item => (item.deletedAt === null && held.get(item.id)) || item;
     const shown = held.size === 0 ? items.values() : [...items.values()].map(asHeld);
-    return groupItems(shown, now, toWall(now, homeZone).day, homeZone);
+    return groupItems(shown, now, homeZone);
   }, [items, held, now, homeZone]);
   const lines = useMemo(
     () => folded && inboxLines(groups, { folded, expanded, justSaved }),

@@ -1,49 +1,79 @@
-import { addDaysTo, currentOccurrence, DAY_MS, fromWall, isOpen, type Item } from '@organizer/shared';
+import { addDaysTo, currentOccurrence, DAY_MS, fromWall, isOpen, toWall, type Item } from '@organizer/shared';
 
 export type GroupName = 'today' | 'earlier' | 'upcoming' | 'undated' | 'notes';
 
-/** `order` sorts the group. */
 export interface Placed {
   item: Item;
+  /** Null for an event that is over. */
+  group: GroupName | null;
+  /** Sorts the group. */
   order: number;
+  /** When an event ends, and has to be placed again. */
+  until: number;
 }
 
 export type Groups = Record<GroupName, Placed[]>;
 
-/** Sorts every open item into its group, each in no order yet. Events that are over are in none. */
-export function groupItems(items: Iterable<Item>, now: number, today: string, homeZone: string): Groups {
+interface Day {
+  today: string;
+  homeZone: string;
+  start: number;
+  end: number;
+  /** Where each item was put. An edit makes a new item, so a tick works out one place again and not thousands. */
+  places: WeakMap<Item, Placed>;
+}
+
+let lastDay: Day | undefined;
+
+function dayOf(today: string, homeZone: string): Day {
+  if (lastDay?.today === today && lastDay.homeZone === homeZone) return lastDay;
+  const startOf = (day: string): number => fromWall({ day, minutes: 0 }, homeZone);
+  lastDay = {
+    today,
+    homeZone,
+    start: startOf(today),
+    end: startOf(addDaysTo(today, 1)),
+    places: new WeakMap(),
+  };
+  return lastDay;
+}
+
+function place(item: Item, now: number, day: Day): Placed {
+  const stored = item.startAt ?? item.dueAt;
+  if (item.type === 'note' || stored === null) {
+    const group = item.type === 'note' ? 'notes' : 'undated';
+    return { item, group, order: -Date.parse(item.createdAt), until: Infinity };
+  }
+  // Only a repeat pays for working out its occurrence.
+  const occurrence =
+    item.repeat === null ? { at: stored, until: item.endAt } : currentOccurrence(item, now, day.homeZone);
+  if (occurrence === null) return { item, group: null, order: 0, until: Infinity };
+  // Whole days count from today's start: that is exact where it matters, and needs no zone lookup.
+  const toTime = (moment: string): number =>
+    Date.parse(moment) + (item.allDay ? day.start - Date.parse(day.today) : 0);
+  const time = toTime(occurrence.at);
+  const group = time < (item.allDay ? day.start + DAY_MS : day.end) ? 'today' : 'upcoming';
+  if (item.startAt !== null) {
+    const end = toTime(occurrence.until ?? occurrence.at);
+    const isOver = item.allDay ? end < day.start : end <= now;
+    return { item, group: isOver ? null : group, order: time, until: isOver || item.allDay ? Infinity : end };
+  }
+  // Within a day: whole-day events, then what has a time, then tasks for any time of it.
+  const order = item.allDay ? time + DAY_MS - 1 : time;
+  return time < day.start
+    ? { item, group: 'earlier', order: -order, until: Infinity }
+    : { item, group, order, until: Infinity };
+}
+
+/** Sorts every open item into its group, each in no order yet. */
+export function groupItems(items: Iterable<Item>, now: number, homeZone: string): Groups {
   const groups: Groups = { today: [], earlier: [], upcoming: [], undated: [], notes: [] };
-  const midnights = new Map<string, number>();
-  const startOf = (day: string): number => {
-    const midnight = midnights.get(day) ?? fromWall({ day, minutes: 0 }, homeZone);
-    midnights.set(day, midnight);
-    return midnight;
-  };
-  const [todayStart, tomorrowStart] = [startOf(today), startOf(addDaysTo(today, 1))];
-  const [nowText, todayText] = [new Date(now).toISOString(), `${today}T00:00:00.000Z`];
-
-  // This runs over every item, so only a repeat pays for working out its occurrence.
-  const startText = (item: Item): string | null => {
-    if (item.repeat !== null) return currentOccurrence(item, now, homeZone)?.at ?? null;
-    if (item.startAt === null) return item.dueAt;
-    const end = item.endAt ?? item.startAt;
-    return (item.allDay ? end >= todayText : end > nowText) ? item.startAt : null;
-  };
-
+  const day = dayOf(toWall(now, homeZone).day, homeZone);
   for (const item of items) {
     if (!isOpen(item)) continue;
-    if (item.type === 'note' || (item.startAt ?? item.dueAt) === null) {
-      groups[item.type === 'note' ? 'notes' : 'undated'].push({ item, order: -Date.parse(item.createdAt) });
-      continue;
-    }
-    const start = startText(item);
-    if (start === null) continue;
-    const time = item.allDay ? startOf(start.slice(0, 10)) : Date.parse(start);
-    const isTask = item.startAt === null;
-    // Within a day: whole-day events, then what has a time, then tasks for any time of it.
-    const order = item.allDay && isTask ? time + DAY_MS - 1 : time;
-    if (isTask && time < todayStart) groups.earlier.push({ item, order: -order });
-    else groups[time < tomorrowStart ? 'today' : 'upcoming'].push({ item, order });
+    let placed = day.places.get(item);
+    if (!placed || placed.until <= now) day.places.set(item, (placed = place(item, now, day)));
+    if (placed.group) groups[placed.group].push(placed);
   }
   return groups;
 }

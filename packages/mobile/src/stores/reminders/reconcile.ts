@@ -36,8 +36,13 @@ async function arm(alarms: Alarm[], scheduledIds: string[]): Promise<void> {
   const missing = alarms.filter((alarm) => !isSet(alarm));
   armed.clear();
   for (const alarm of alarms) armed.set(alarm.id, wordsOf(alarm));
-  // iOS refuses a time that slipped into the past meanwhile, which must not hold up the others.
-  await Promise.all(missing.map((alarm) => notifier.schedule(alarm).catch(() => armed.delete(alarm.id))));
+  const schedule = (alarm: Alarm): Promise<unknown> =>
+    notifier.schedule(alarm).catch((failure: unknown) => {
+      armed.delete(alarm.id);
+      // iOS refuses a time that has slipped into the present meanwhile. Any other refusal must be shown.
+      if (alarm.time > Date.now() + 1000) throw failure;
+    });
+  await Promise.all(missing.map(schedule));
 }
 
 async function reconcile(): Promise<void> {
