@@ -127,6 +127,7 @@ test('500 items make a short Inbox, which still shows what was just saved', asyn
   await typeThought(page, 'Dentist appointment on June 3 at 2pm');
   await button(page, 'Save all').click();
   await expect(row(page, 'Dentist appointment')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/^Reminders are off/)).toBeInViewport();
   await row(page, 'Dentist appointment').click();
   await expect(page.getByText('“Dentist appointment on June 3 at 2pm”')).toBeVisible();
 });

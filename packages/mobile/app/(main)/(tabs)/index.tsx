@@ -26,7 +26,8 @@ export default function InboxScreen(): ReactElement {
       <PageTitle title="Inbox" subtitle={formatLongDate(useToday())}>
         <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
       </PageTitle>
-      {hasLines && <InboxList inbox={inbox} lines={lines} header={<InboxAlerts />} />}
+      <InboxAlerts />
+      {hasLines && <InboxList inbox={inbox} lines={lines} />}
       {lines?.length === 0 && <EmptyInbox />}
     </Screen>
   );

@@ -11,24 +11,23 @@ const FOOT_ROOM = 2 * size.row + space.md;
 const BANNER_FOLLOWS_MS = 20_000;
 
 /** Scrolls no further than it takes to show the rows from `first` to `last`; the first wins when they do not fit. */
-function reveal(list: FlashListRef<InboxLine>, first: number, last: number): void {
+function reveal(list: FlashListRef<InboxLine>, first: number, last: number, height: number): void {
   const [top, bottom] = [list.getLayout(first), list.getLayout(last)];
   if (!top || !bottom) return;
-  const lastInView = bottom.y + bottom.height + FOOT_ROOM - list.getWindowSize().height;
-  const offset = Math.min(top.y - size.row, lastInView) + list.getFirstItemOffset();
+  const lastInView = bottom.y + bottom.height + FOOT_ROOM - height;
+  const offset = Math.min(top.y - size.row, lastInView);
   list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
 }
 
 interface InboxListProps {
   inbox: Inbox;
   lines: InboxLine[];
-  header: ReactElement;
 }
 
-export function InboxList({ inbox, lines, header }: InboxListProps): ReactElement {
+export function InboxList({ inbox, lines }: InboxListProps): ReactElement {
   const list = useRef<FlashListRef<InboxLine>>(null);
   const [revealed, setRevealed] = useState<{ ids: ReadonlySet<string>; at: number } | null>(null);
-  const headerHeight = useRef(0);
+  const height = useRef(0);
   const { justSaved } = inbox;
 
   useEffect(() => {
@@ -38,30 +37,34 @@ export function InboxList({ inbox, lines, header }: InboxListProps): ReactElemen
     // A frame later the new rows have been measured.
     const frame = requestAnimationFrame(() => {
       setRevealed({ ids: justSaved, at: Date.now() });
-      if (list.current) reveal(list.current, Math.min(...places), Math.max(...places));
+      if (list.current) reveal(list.current, Math.min(...places), Math.max(...places), height.current);
     });
     return () => cancelAnimationFrame(frame);
   }, [lines, justSaved, revealed]);
 
   // A save can bring a banner after it, which would push the new rows out of view again.
-  const onHeaderLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
+  const onLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     const isSoonAfterSave = revealed !== null && Date.now() - revealed.at < BANNER_FOLLOWS_MS;
-    if (isSoonAfterSave && layout.height > headerHeight.current) setRevealed(null);
-    headerHeight.current = layout.height;
+    if (isSoonAfterSave && layout.height < height.current) setRevealed(null);
+    height.current = layout.height;
   };
 
   return (
-    <FlashList
-      ref={list}
-      data={lines}
-      keyExtractor={({ key }) => key}
-      getItemType={({ kind }) => kind}
-      renderItem={({ item }) => <InboxLineView line={item} inbox={inbox} />}
-      maintainVisibleContentPosition={{ disabled: true }}
-      ListHeaderComponent={<View onLayout={onHeaderLayout}>{header}</View>}
-      contentContainerStyle={styles.content}
-    />
+    <View onLayout={onLayout} style={styles.frame}>
+      <FlashList
+        ref={list}
+        data={lines}
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        renderItem={({ item }) => <InboxLineView line={item} inbox={inbox} />}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: space.gutter, paddingBottom: FOOT_ROOM } });
+const styles = StyleSheet.create({
+  frame: { flex: 1 },
+  content: { paddingHorizontal: space.gutter, paddingBottom: FOOT_ROOM },
+});
