@@ -31,7 +31,8 @@ export async function startServer(settings: Record<string, string> = {}) {
   async function launch(port: string) {
     const from = log.length;
     const env = { PATH: process.env.PATH, PORT: port, DATA_DIR: dataDir, ...settings };
-    child = spawn(process.execPath, [MAIN], { env, stdio: ['ignore', 'pipe', 'inherit'] });
+    // Run from its own folder, it reads no developer's .env file.
+    child = spawn(process.execPath, [MAIN], { cwd: dataDir, env, stdio: ['ignore', 'pipe', 'inherit'] });
     lines = createInterface(child.stdout).on('line', (line) => log.push(line));
     return (await printed(/http:\/\/[\w.]+:\d+/, from))[0];
   }
