@@ -27,6 +27,7 @@ export function SwipeRow({ doneLabel, onDone, onDelete, children }: SwipeRowProp
   const pan = useMemo(
     () =>
       Gesture.Pan()
+        .withTestId('swipe')
         .runOnJS(true)
         .activeOffsetX([-STARTS_AT, STARTS_AT])
         .failOffsetY([-STARTS_AT, STARTS_AT])

@@ -14,18 +14,19 @@ const PREVIEW_CHARS = 120;
 export function TranscriptFold({ draft }: { draft: Draft }): ReactElement {
   const [isUnfolded, setIsUnfolded] = useState(false);
   const isOpen = isUnfolded || lengthError(draft.text) !== undefined;
+  const words = isOpen
+    ? 'Fix a word, and the cards follow'
+    : `“${draft.text.trim().slice(0, PREVIEW_CHARS).replace(/\s+/g, ' ')}”`;
   return (
     <View style={isOpen && styles.open}>
       <Tap
-        aria-label="Transcript"
+        aria-label={`Transcript: ${words}`}
         aria-expanded={isOpen}
         onPress={() => setIsUnfolded(!isOpen)}
         style={styles.line}
       >
         <Text variant="detail" color="thirdText" numberOfLines={1} style={styles.words}>
-          {isOpen
-            ? 'Fix a word, and the cards follow'
-            : `“${draft.text.trim().slice(0, PREVIEW_CHARS).replace(/\s+/g, ' ')}”`}
+          {words}
         </Text>
         <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} size={18} />
       </Tap>
