@@ -129,7 +129,13 @@ test.describe('axe finds nothing in either theme', () => {
   test('on lists and sharing', async ({ server, account, openInbox }) => {
     const friend = await connectAccount(server);
     const theirs = newList('Camping', 'general');
-    await friend.write([theirs, newEntry(theirs.rowId, 'Tent')]);
+    const named = {
+      action: 'update',
+      kind: 'profile',
+      rowId: friend.profile.id,
+      fields: { displayName: 'Sam' },
+    };
+    await friend.write([named, theirs, newEntry(theirs.rowId, 'Tent')]);
     const { token } = await friend.call('POST', `/lists/${theirs.rowId}/invites`);
     await seedList(account, 'Groceries', ['Milk', 'Apples', 'Bread']);
     const page = await openInbox();

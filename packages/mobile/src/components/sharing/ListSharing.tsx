@@ -1,6 +1,6 @@
 import type { List } from '@organizer/shared';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
@@ -23,19 +23,17 @@ export function ListSharing({ list }: { list: List }): ReactElement {
   return (
     <>
       {members.length > 1 && (
-        <Tap
-          aria-label={`Members: ${members.map(nameOf).join(', ')}`}
-          onPress={() => setSheet('members')}
-          style={styles.avatars}
-        >
-          {members.slice(0, AVATARS_SHOWN).map((member) => (
-            <Avatar key={member.userId} name={member.displayName} />
-          ))}
-          {members.length > AVATARS_SHOWN && (
-            <Text variant="tab" strong color="secondText">
-              +{members.length - AVATARS_SHOWN}
-            </Text>
-          )}
+        <Tap onPress={() => setSheet('members')} style={styles.target}>
+          <View role="img" aria-label={`Members: ${members.map(nameOf).join(', ')}`} style={styles.avatars}>
+            {members.slice(0, AVATARS_SHOWN).map((member) => (
+              <Avatar key={member.userId} name={member.displayName} />
+            ))}
+            {members.length > AVATARS_SHOWN && (
+              <Text variant="tab" strong color="secondText">
+                +{members.length - AVATARS_SHOWN}
+              </Text>
+            )}
+          </View>
         </Tap>
       )}
       {list.ownerId === userId && (
@@ -48,5 +46,6 @@ export function ListSharing({ list }: { list: List }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  target: { justifyContent: 'center' },
   avatars: { flexDirection: 'row', alignItems: 'center', gap: space.xs / 2, paddingHorizontal: space.xs },
 });
