@@ -54,14 +54,15 @@ export function upcomingRings(
   items: Iterable<Item>,
   now: number,
   answeredAt: Partial<Record<string, number>> = {},
+  most = MOST_RINGS,
 ): Ring[] {
   const nearest: Ring[] = [];
-  const horizon = (): number => nearest[MOST_RINGS - 1]?.time ?? Infinity;
+  const horizon = (): number => nearest[most - 1]?.time ?? Infinity;
   const add = (ring: Ring): void => {
     if (ring.time <= now || ring.time >= horizon()) return;
     const later = nearest.findIndex(({ time }) => time > ring.time);
     nearest.splice(later < 0 ? nearest.length : later, 0, ring);
-    nearest.length = Math.min(nearest.length, MOST_RINGS);
+    nearest.length = Math.min(nearest.length, most);
   };
   const addWithFollowUps = (ring: Ring): void => {
     add(ring);
@@ -90,7 +91,7 @@ export function upcomingRings(
     if (item.repeat !== null) repeating.push(item);
     else if (horizonText === null || item.snoozedUntil !== null || (item.reminderAt ?? '') < horizonText) {
       addItem(item);
-      if (nearest.length === MOST_RINGS) horizonText = new Date(horizon()).toISOString();
+      if (nearest.length === most) horizonText = new Date(horizon()).toISOString();
     }
   }
   repeating.forEach(addItem);

@@ -15,7 +15,7 @@ import { formatTiming } from '@/lib/format-timing';
 function NextRing({ item }: { item: Item }): ReactElement | null {
   const { homeZone } = useProfile();
   const today = useToday();
-  const [ring] = upcomingRings([item], useNow());
+  const [ring] = upcomingRings([item], useNow(), {}, 1);
   if (!ring && (item.remindMin === null || item.status !== 'open')) return null;
   const timing = ring && { at: new Date(ring.time).toISOString(), until: null, zone: homeZone, repeat: null };
   return (

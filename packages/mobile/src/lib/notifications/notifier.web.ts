@@ -14,6 +14,13 @@ let timer: ReturnType<typeof setTimeout> | undefined;
 const permission = (): NotificationPermission =>
   'Notification' in window ? Notification.permission : 'denied';
 
+/** Lets the page paint before reminders are worked out, as a phone's native call does. A hidden tab delays timers, not this. */
+function nextTask(): Promise<unknown> {
+  const { port1, port2 } = new MessageChannel();
+  port2.postMessage(null);
+  return new Promise((resolve) => (port1.onmessage = resolve));
+}
+
 function popUp({ id, title, body }: Alarm): void {
   // The tag keeps several open tabs from showing one reminder several times.
   const options = { body, tag: id, requireInteraction: true };
@@ -48,7 +55,7 @@ function waitForNext(): void {
 
 export const notifier: Notifier = {
   ringsInPage: true,
-  permission: () => Promise.resolve(PERMISSIONS[permission()]),
+  permission: () => nextTask().then(() => PERMISSIONS[permission()]),
   askPermission: () => Notification.requestPermission(),
   openSettings: null,
 

@@ -55,11 +55,10 @@ async function reconcile(): Promise<void> {
     ]);
     return;
   }
-  const [memory, permission] = await Promise.all([
-    loadDeviceMemory(session.profile.id),
-    notifier.permission(),
-    draftsLoaded(),
-  ]);
+  const [memory] = await Promise.all([loadDeviceMemory(session.profile.id), draftsLoaded()]);
+  const permission = await notifier.permission();
+  // Signing out meanwhile has queued a run of its own.
+  if (useSession.getState().session === null) return;
   const records = useRecords.getState();
   const items = records.tables.item;
   const now = Date.now();
