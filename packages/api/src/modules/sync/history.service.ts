@@ -18,7 +18,9 @@ export class HistoryService {
   async check(witness: string | undefined): Promise<void> {
     if (witness === undefined) return;
     const at = new Date(witness);
-    if (await this.db.moment.findFirst({ where: { at }, select: { id: true } })) return;
+    // Every sync comes through here, and plain SQL skips Prisma's query compiler.
+    const known = await this.db.$queryRaw<unknown[]>`SELECT id FROM "Moment" WHERE at = ${at} LIMIT 1`;
+    if (known.length > 0) return;
     const isSwept = at < this.clock.date(-LIMITS.historyDays * DAY_MS);
     if (!isSwept)
       throw new Refusal(HttpStatus.CONFLICT, 'history_lost', 'The server was restored from a backup.');
