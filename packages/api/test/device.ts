@@ -15,7 +15,7 @@ import { io } from 'socket.io-client';
 import { afterAll, beforeAll, onTestFinished } from 'vitest';
 import { type InMemoryServer, type ServerOptions, startInMemoryServer } from './in-memory-server';
 
-export type Host = Pick<InMemoryServer, 'url'> & { clock: { now(): number } };
+type Host = Pick<InMemoryServer, 'url'> & { clock: { now(): number } };
 
 export async function request(url: string, method: string, path: string, body?: unknown, headers = {}) {
   const response = await fetch(`${url}/api/v1${path}`, {

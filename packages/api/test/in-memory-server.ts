@@ -13,7 +13,7 @@ export { Refusal } from '../src/common/refusal';
 export { SyncService } from '../src/modules/sync/sync.service';
 
 /** Stands still until a test moves it. */
-export class TestClock extends Clock {
+class TestClock extends Clock {
   time = Date.parse('2027-03-10T20:00:00Z');
 
   override now() {

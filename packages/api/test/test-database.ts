@@ -6,7 +6,7 @@ import { connectPGlite } from '../src/modules/database/embedded.connection';
 import { connectPostgres } from '../src/modules/database/postgres.connection';
 
 /** With this set, tests run on that PostgreSQL server, each in a database of its own. */
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
 let blankCluster: Promise<Blob> | undefined;
 

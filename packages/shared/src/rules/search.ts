@@ -30,7 +30,7 @@ interface Searchable {
   transcript: string;
 }
 
-export type SearchIndex = readonly Searchable[];
+type SearchIndex = readonly Searchable[];
 
 // Rows are replaced, never changed, so each is folded once however often the index is rebuilt.
 const searchables = new WeakMap<Item | Entry, Searchable>();

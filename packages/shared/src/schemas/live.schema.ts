@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { idSchema } from './fields.schema';
 
 /**
  * What the server says on the socket. An event carries no data and only means "pull now".
@@ -7,7 +6,5 @@ import { idSchema } from './fields.schema';
  */
 export const liveEventSchema = z.enum(['entry:changed', 'member:changed', 'list:changed', 'account:changed']);
 
-export const liveNoticeSchema = z.object({ listId: idSchema.optional() });
-
 export type LiveEvent = z.infer<typeof liveEventSchema>;
-export type LiveNotice = z.infer<typeof liveNoticeSchema>;
+export type LiveNotice = { listId?: string };

@@ -3,7 +3,7 @@ import { Clock } from '../../common/clock';
 import { hashToken } from '../../common/secrets';
 import { DatabaseService } from '../database/database.service';
 
-export interface Rate {
+interface Rate {
   max: number;
   windowMs: number;
 }

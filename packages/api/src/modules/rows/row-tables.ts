@@ -4,7 +4,7 @@ import { Prisma } from '../../generated/client';
 /** A row with what only the server keeps of it. */
 export type Stored<Kind extends RowKind> = RowOf<Kind> & Mergeable & { id: string };
 
-export interface RowTable {
+interface RowTable {
   name: Prisma.ModelName;
   columns: Record<string, string>;
   /** The column with the id of the user or the list that the row belongs to. */
