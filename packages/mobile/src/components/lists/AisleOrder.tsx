@@ -11,7 +11,7 @@ export function AisleOrder({ list }: { list: List }): ReactElement {
   const aisles = useAislesInUse(list);
   const step = (aisle: Aisle, way: 'up' | 'down', to: Aisle | undefined): ReactElement => (
     <IconButton
-      icon={`arrow-${way}`}
+      icon={way === 'up' ? 'arrow-up' : 'arrow-down'}
       label={`Move ${AISLE_LABELS[aisle]} ${way}`}
       color={to ? 'accent' : 'hairline'}
       disabled={!to}

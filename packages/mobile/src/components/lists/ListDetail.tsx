@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.gutter,
     right: space.gutter,
-    bottom: space.xs,
+    bottom: space.sm,
     pointerEvents: 'none',
   },
   atEnd: { alignSelf: 'flex-end' },
