@@ -2,6 +2,7 @@ import { Logger } from '@nestjs/common';
 import { DAY_MS, GOOGLE_TOKEN_HEADER, noTiming, type Timing, toSchedule } from '@organizer/shared';
 import { afterAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { CalendarProvider } from '../src/modules/calendar/calendar-provider';
+import { allRows } from '../test/all-rows';
 import { itemFields, request, useServer } from '../test/device';
 import { FakeCalendar } from '../test/fake.calendar';
 import { startGoogleStandIn } from '../test/google-stand-in';
@@ -374,20 +375,8 @@ test("Google's token reaches no table and no log, and a deleted account leaves n
     vi.spyOn(console, 'error'),
   ];
   onTestFinished(() => void vi.restoreAllMocks());
-  const tablesWith = async (text: string) => {
-    const tables = await server.db.$queryRaw<
-      { name: string }[]
-    >`SELECT tablename::text AS name FROM pg_tables WHERE schemaname = 'public' ORDER BY 1`;
-    const found = [];
-    for (const { name } of tables) {
-      const rows = await server.db.$queryRawUnsafe<unknown[]>(
-        `SELECT 1 FROM "${name}" t WHERE strpos(t::text, $1) > 0`,
-        text,
-      );
-      if (rows.length > 0) found.push(name);
-    }
-    return found;
-  };
+  const tablesWith = async (text: string) =>
+    (await allRows(server)).filter((row) => row.includes(text)).map((row) => row.split(' ')[0]);
   const { sam, google, held, sync, addSynced } = await connected();
   google.insert({ summary: 'Lunch', ...anHour(THURSDAY) });
   await addSynced();

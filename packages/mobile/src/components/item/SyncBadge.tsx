@@ -9,8 +9,8 @@ import { space } from '@/theme/scale';
 
 const SYNCED = { label: 'Synced', icon: 'cloud-done-outline', color: 'thirdText' } as const;
 const BADGES: Record<SyncStatus, { label: string; icon: IconName; color: ColorName }> = {
-  none: SYNCED,
   synced: SYNCED,
+  'in-google': { ...SYNCED, label: 'Synced · Google' },
   pending: { label: 'Pending', icon: 'cloud-upload-outline', color: 'thirdText' },
   refused: { label: 'Not saved', icon: 'alert-circle-outline', color: 'danger' },
   error: { label: 'Not in Google Calendar', icon: 'alert-circle-outline', color: 'danger' },
