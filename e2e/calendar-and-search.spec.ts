@@ -24,7 +24,7 @@ test('the agenda shows events, dated tasks and repeats in the home zone, by week
   const page = await openInbox({ now: WEDNESDAY, timezoneId: 'America/Toronto' });
   await button(page, 'Calendar').click();
   for (const name of [
-    /^Bins 8:00\sPM · Every Wednesday$/,
+    /^Bins 8:00\sPM · Every week$/,
     /^Night train From 10:00\sPM · Day 1 of 2$/,
     /^Night train Until 7:00\sAM · Day 2 of 2$/,
     'Cabin All day · Day 2 of 2',
