@@ -101,6 +101,18 @@ describe('two people', () => {
   });
 });
 
+test('an edit that waited for its author loses to a later one by another account on that phone', async () => {
+  const { world, ana, ben, rice, act, sync } = await sharedList(server());
+  const author = ana.profile;
+  await act(ana, edit('entry', rice, { text: 'Earlier' }));
+  await world.offline(ana.switchTo(ben.profile));
+  await act(ana, edit('entry', rice, { text: 'Later' }));
+  await sync(ana);
+  await world.offline(ana.switchTo(author));
+  await sync(ana);
+  expect(entriesOn(ana)).toEqual(['Later', 'Tea']);
+});
+
 describe('a bad connection', () => {
   test('ticks outlast an older copy from the server and a restart, and are sent later', async () => {
     const { world, ana, ben, rice, tea, act, sync, restart } = await sharedList(server());

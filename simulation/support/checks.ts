@@ -26,13 +26,21 @@ export async function checkNothingVanished(world: World) {
   const outcomes = await outcomesOf(world);
   const unapplied = world.deeds.filter(({ opId, safeAt }) => safeAt && outcomes.get(opId) !== null);
   for (const { tab, userId, opId, fields } of unapplied) {
-    const author = world.tabs.find(({ profile }) => profile.id === userId)!.profile;
+    const author = world.users.find(({ id }) => id === userId)!;
     const { view } = await world.open(author, tab.device);
     world.tabs.pop();
     const notSaved = view.refused.find(({ write }) => write.opId === opId);
     expect(notSaved?.write.fields, `write ${opId} is in "Not saved"`).toEqual(fields);
   }
 }
+
+const isSameQueue = (a: Deed, b: Deed) => a.tab.device === b.tab.device && a.userId === b.userId;
+
+/** A write that is not stored, as on a full disk, is unknown to another tab or a restarted app, which may pass it. */
+const mayOvertake = (later: Deed, earlier: Deed) =>
+  isSameQueue(later, earlier) &&
+  later.time > earlier.time &&
+  (earlier.safeAt === undefined || (later.tab !== earlier.tab && earlier.safeAt >= later.time));
 
 const CONTESTED = { item: ['title'], entry: ['text', 'checked'], profile: ['displayName'] };
 
@@ -50,13 +58,10 @@ export async function checkWinners(world: World) {
         names.map((name) => [each, name]),
       )) {
         const rivals = applied.filter(({ rowId, fields }) => rowId === row.id && name in fields);
+        if (rivals.some((deed) => rivals.some((rival) => mayOvertake(rival, deed)))) continue;
         const mayWin = (deed: Deed) => {
           const lead = world.network.delays.get(deed.opId)! + (row[name] === true ? TICK_WINS_WITHIN_MS : 0);
-          const isBeatenBy = ({ tab, time }: Deed) =>
-            time > deed.time + lead ||
-            (tab === deed.tab && time > deed.time) ||
-            (tab.device === deed.tab.device && time > (deed.safeAt ?? Infinity));
-          return !rivals.some(isBeatenBy);
+          return !rivals.some((rival) => rival.time > deed.time + (isSameQueue(deed, rival) ? 0 : lead));
         };
         const possible = rivals.filter(mayWin).map(({ fields }) => fields[name]);
         if (rivals.length > 0) expect(possible, `${name} of ${kind} ${row.id}`).toContain(row[name]);

@@ -2,6 +2,7 @@ import { DAY_MS } from '@organizer/shared';
 import { expect } from 'vitest';
 import { Refusal, type InMemoryServer } from '../../packages/api/test/in-memory-server';
 import { newEntry, newList, newNote } from './changes';
+import { checkConverged } from './checks';
 import { Dice } from './dice';
 import { timedOut } from './network';
 import { randomEdit } from './random-edits';
@@ -44,7 +45,12 @@ function checkShown({ deeds }: World, phone: Tab) {
   }
 }
 
-/** Plays edits, faults and single steps of disks and network in a seeded order, then lets everything heal. */
+async function syncAll(world: World) {
+  for (const tab of [...world.tabs, ...world.tabs]) expect(await world.online(tab.sync())).toBe(true);
+  await checkConverged(world);
+}
+
+/** Plays edits, faults and single steps of disks and network in a seeded order, then heals all and checks that they agree. */
 export async function runAtRandom(server: InMemoryServer, seed: number) {
   const { world, owner, guest, listId, phone, guestPhone } = await setScene(server, seed);
   const { dice, network, tabs } = world;
@@ -86,14 +92,12 @@ export async function runAtRandom(server: InMemoryServer, seed: number) {
   }
 
   for (const { device } of tabs) device.disk.isFull = false;
+  // What a tab finds after a restart shows whether kills and other tabs left its disk in order.
+  for (const tab of tabs) if (dice.chance(70)) void tab.start();
   await world.online();
-  // Each account's queue waits on the guest's phone for its author.
-  for (const profile of [owner, guest]) {
-    await world.online(guestPhone.sync());
-    if (guestPhone.profile !== profile) await world.offline(guestPhone.switchTo(profile));
-  }
-  // What a tab finds after a restart shows whether two of them left their disk in order.
-  for (const tab of tabs) if (dice.chance(50)) await world.offline(tab.start());
-  for (const tab of [...tabs, ...tabs]) expect(await world.online(tab.sync())).toBe(true);
+  await syncAll(world);
+  // The other account may have a queue waiting on the guest's phone.
+  await world.offline(guestPhone.switchTo(guestPhone.profile === guest ? owner : guest));
+  await syncAll(world);
   return world;
 }

@@ -16,6 +16,7 @@ export { untilIdle };
 export class World {
   readonly dice: Dice;
   readonly network: Network;
+  readonly users: Profile[] = [];
   readonly tabs: Tab[] = [];
   readonly deeds: Deed[] = [];
   readonly ids: string[] = [];
@@ -42,7 +43,9 @@ export class World {
     const fields = { email: `${id}@example.com`, homeZone: 'UTC', displayName: '', defaultReminderMin: 10 };
     const stamps = { createdAt: clock.date(), updatedAt: clock.date(), contenders: {} };
     await db.user.create({ data: { id, rev, ...fields, ...stamps } });
-    return (await signIn(fields.email)).profile;
+    const { profile } = await signIn(fields.email);
+    this.users.push(profile);
+    return profile;
   }
 
   newDevice({ isBrowser = false, clockErrorMs = 0 } = {}): Device {

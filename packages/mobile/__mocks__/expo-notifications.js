@@ -44,6 +44,7 @@ module.exports = {
   setNotificationHandler: jest.fn(),
   setNotificationCategoryAsync: jest.fn(async () => null),
   setNotificationChannelAsync: jest.fn(async (id, channel) => ({ id, ...channel })),
+  getDevicePushTokenAsync: async () => ({ data: 'push-address' }),
   getPermissionsAsync: async () => permission(),
   requestPermissionsAsync: jest.fn(async () => {
     device.status = device.reply;

@@ -1,6 +1,7 @@
 import { useJustSavedWatch } from '@/hooks/queries/useJustSaved';
 import { useReminders } from '@/hooks/useReminders';
 import { useWaitingInvite } from '@/hooks/sharing/useInvite';
+import { usePushRegistration } from '@/hooks/sharing/usePushRegistration';
 import { useSyncBanners } from '@/hooks/useSyncBanners';
 import { useCalendarSync } from '@/hooks/useCalendarSync';
 import { useSyncTriggers } from '@/hooks/useSyncTriggers';
@@ -13,5 +14,6 @@ export function AccountServices(): null {
   useSyncBanners();
   useWaitingInvite();
   useCalendarSync();
+  usePushRegistration();
   return null;
 }

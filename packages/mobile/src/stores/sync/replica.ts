@@ -1,4 +1,5 @@
 import type { Profile, SyncRequest, SyncResponse, Write } from '@organizer/shared';
+import { v5 as uuidFromName } from 'uuid';
 import { hasCode } from '@/api/request-failure';
 import { takeTurns } from '@/lib/in-turn';
 import type { KeyValueStore } from '@/lib/key-value';
@@ -47,7 +48,9 @@ export class Replica {
 
   /** Shows the changes at once, and resolves to whether they are safe on the device. */
   commit(changes: Change[]): Promise<boolean> {
-    const { deviceId, now, newId } = this.ports;
+    const { profile, now, newId } = this.ports;
+    // A write replaces its device's earlier ones unseen. Two accounts' queues keep no order, so each is a device.
+    const deviceId = uuidFromName(this.ports.deviceId, profile.id);
     const updatedAt = new Date(now()).toISOString();
     const queued = changes.map((change): QueuedWrite => {
       const baseRev = this.cache.held.rows[change.kind].get(change.rowId)?.rev ?? 0;
@@ -67,6 +70,8 @@ export class Replica {
 
   /** Sends the queue and pulls until both are empty. Run one at a time. */
   async sync(): Promise<void> {
+    // Room may have been made since, and offline nothing else would try again.
+    if (this.view.isStorageFailing) await this.save();
     try {
       await this.drain();
     } catch (failure) {

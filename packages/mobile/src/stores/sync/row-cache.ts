@@ -29,15 +29,10 @@ const shelfSchema = z.custom<Row[]>(
 // Up to 256 values a kind: few enough to load quickly, and each small enough to rewrite on every change.
 const shelfOf = (kind: RowKind, id: string): string => `${kind}/${id.slice(0, 2)}`;
 
-function checksumOf({ rows }: RowSet): number {
-  let sum = 0;
-  for (const kind of ROW_KINDS) {
-    rows[kind].forEach(({ id, rev }) => {
-      sum = (sum + Math.imul(Number.parseInt(id.slice(-8), 16) | 1, rev + 1)) | 0;
-    });
-  }
-  return sum;
-}
+const addUp = (parts: number[]): number => parts.reduce((sum, part) => (sum + part) | 0, 0);
+
+const checksumOf = (rows: Row[]): number =>
+  addUp(rows.map(({ id, rev }) => Math.imul(Number.parseInt(id.slice(-8), 16) | 1, rev + 1)));
 
 /**
  * The server's rows in the device's storage. Nothing locks it: a kill or a second tab may leave shelves
@@ -50,6 +45,8 @@ export class RowCache {
   /** The rows are fit to show, but only reading them all again can tell what they lack. */
   isInDoubt = false;
   private unsaved = new Set<string>();
+  /** By shelf, so that a save adds up only the rows that it writes. */
+  private readonly checksums = new Map<string, number>();
 
   constructor(
     private readonly storage: KeyValueStore,
@@ -63,12 +60,15 @@ export class RowCache {
     const { rows } = this.held;
     for (const [name, value] of stored) {
       const kind = ROW_KINDS.find((each) => name.startsWith(`${each}/`));
-      if (kind) for (const row of parseStored(shelfSchema, value) ?? []) rows[kind].set(row.id, row);
+      if (!kind) continue;
+      const shelf = parseStored(shelfSchema, value) ?? [];
+      for (const row of shelf) rows[kind].set(row.id, row);
+      this.checksums.set(name, checksumOf(shelf));
     }
     const progress = parseStored(progressSchema, stored.get(PROGRESS));
     this.held.place = progress?.place ?? this.held.place;
     this.syncedAt = progress?.syncedAt ?? null;
-    this.isInDoubt = stored.size > 0 && progress?.checksum !== checksumOf(this.held);
+    this.isInDoubt = stored.size > 0 && progress?.checksum !== this.checksum();
     this.forgetItemsDeletedBefore(new Date(now - LIMITS.restoreDays * DAY_MS).toISOString());
     if (rows.profile.size > 0) return;
     rows.profile.set(profile.id, profile);
@@ -114,6 +114,10 @@ export class RowCache {
     });
   }
 
+  private checksum(): number {
+    return addUp([...this.checksums.values()]);
+  }
+
   private markUnsaved(refs: RowRef[]): RowRef[] {
     for (const { kind, rowId } of refs) this.unsaved.add(shelfOf(kind, rowId));
     this.unsaved.add(PROGRESS);
@@ -127,7 +131,8 @@ export class RowCache {
     for (const kind of ROW_KINDS.filter((each) => shelfNames.some((name) => name.startsWith(`${each}/`)))) {
       held.rows[kind].forEach((row) => shelves.get(shelfOf(kind, row.id))?.push(row));
     }
-    const progress = { place: held.place, syncedAt, checksum: isInDoubt ? null : checksumOf(held) };
+    for (const [name, rows] of shelves) this.checksums.set(name, checksumOf(rows));
+    const progress = { place: held.place, syncedAt, checksum: isInDoubt ? null : this.checksum() };
     return [...shelves, [PROGRESS, progress] as const].map(([name, value]) => [
       this.prefix + name,
       JSON.stringify(value),

@@ -1,0 +1,2 @@
+/** The server keeps push addresses of phones only. */
+export const readPushToken = (): Promise<null> => Promise.resolve(null);
