@@ -58,8 +58,9 @@ export async function startServer(settings: Record<string, string> = {}) {
       await ask();
       return (await printed(new RegExp(`code for ${email}: (\\d{6})`), from))[1];
     },
-    async restart() {
+    async restart(moreSettings: Record<string, string> = {}) {
       await halt();
+      settings = { ...settings, ...moreSettings };
       await launch(new URL(url).port);
     },
     async stop() {
