@@ -31,6 +31,7 @@ test('a wrong code says so, and the right one still works, however it is pasted'
   await page.getByRole('textbox', { name: 'Email' }).fill(` ${email.toUpperCase()} `);
   const code = await server.codeFor(email, () => page.keyboard.press('Enter'));
 
+  await expect(page.getByText(`printed a code for ${email} in its terminal`)).toBeVisible();
   await page.getByLabel('Sign-in code').fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toHaveText(/code/);
   await page.getByLabel('Sign-in code').fill(` ${code.slice(0, 3)} ${code.slice(3)}`);

@@ -30,7 +30,7 @@ const miss = (sent: { requestId: string; code: string }) =>
 
 test('a mailed code makes an account, and the same address written untidily finds it again', async () => {
   const sent = await askCode('sam@example.com');
-  expect(sent.body).toEqual({ requestId: expect.any(String) });
+  expect(sent.body).toEqual({ requestId: expect.any(String), sentTo: 'terminal' });
   const first = sessionSchema.parse((await verify(sent)).body);
   expect(first.profile).toMatchObject({
     email: 'sam@example.com',

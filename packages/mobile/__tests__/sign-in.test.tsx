@@ -5,7 +5,7 @@ import { openApp, PROFILE, serve, signIn } from './support/app';
 const requestId = '0b6d5c1e-8a4f-4e0b-b3a1-2c7d9e6f5a40';
 
 test('a code signs in, and the token goes to the keychain', async () => {
-  const sendEmail = jest.fn(() => [200, { requestId }]);
+  const sendEmail = jest.fn(() => [200, { requestId, sentTo: 'email' }]);
   const verify = jest.fn(() => [200, { token: 'secret', profile: PROFILE }]);
   serve({ 'POST /auth/email': sendEmail, 'POST /auth/verify': verify });
   await openApp();

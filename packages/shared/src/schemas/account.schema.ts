@@ -28,10 +28,15 @@ export const codeRequestSchema = z.object({
   email: z.string().trim().toLowerCase().max(254, EMAIL_HINT).pipe(z.email(EMAIL_HINT)),
 });
 
-/** A code works only together with the id of the request that sent it. */
-export const codeSentSchema = z.object({ requestId: idSchema });
+export const codeSentSchema = z.object({
+  /** A code works only together with the id of the request that sent it. */
+  requestId: idSchema,
+  /** A server with no mail settings prints its codes. */
+  sentTo: z.enum(['email', 'terminal']),
+});
 
-export const verifyRequestSchema = codeSentSchema.extend({
+export const verifyRequestSchema = z.object({
+  requestId: idSchema,
   code: z
     .string()
     .trim()

@@ -1,7 +1,7 @@
 import { randomInt, randomUUID, scrypt, timingSafeEqual } from 'node:crypto';
 import { promisify } from 'node:util';
 import { HttpStatus, Inject, Injectable, Logger } from '@nestjs/common';
-import { MINUTE_MS, SIGN_IN_CODE_DIGITS } from '@organizer/shared';
+import { type CodeSent, MINUTE_MS, SIGN_IN_CODE_DIGITS } from '@organizer/shared';
 import { Clock } from '../../common/clock';
 import { describeFailure } from '../../common/describe-failure';
 import { Refusal, tooMany } from '../../common/refusal';
@@ -36,8 +36,7 @@ export class CodesService {
     @Inject(SETTINGS) private readonly settings: Settings,
   ) {}
 
-  /** Gives the id of the request, which the code is bound to. */
-  async send(email: string, network: string): Promise<string> {
+  async send(email: string, network: string): Promise<CodeSent> {
     const codesPerNetwork = { max: this.settings.SIGN_INS_PER_HOUR, windowMs: HOUR_MS };
     const isAllowed =
       (await this.limits.take(`network:${network}`, codesPerNetwork)) &&
@@ -57,7 +56,7 @@ export class CodesService {
         'The code could not be sent. Please try again.',
       );
     });
-    return id;
+    return { requestId: id, sentTo: this.settings.SMTP_URL ? 'email' : 'terminal' };
   }
 
   /** Uses the code up and gives the address that it proves. */

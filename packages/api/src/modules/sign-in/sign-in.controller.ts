@@ -26,11 +26,8 @@ export class SignInController {
   @Post('email')
   @OpenToAll()
   @Answers('Send a sign-in code', codeSentSchema)
-  async sendCode(
-    @Body({ schema: codeRequestSchema }) body: CodeRequest,
-    @Ip() ip: string,
-  ): Promise<CodeSent> {
-    return { requestId: await this.codes.send(body.email, normalizeIp(ip)) };
+  sendCode(@Body({ schema: codeRequestSchema }) body: CodeRequest, @Ip() ip: string): Promise<CodeSent> {
+    return this.codes.send(body.email, normalizeIp(ip));
   }
 
   @Post('verify')

@@ -1,4 +1,4 @@
-import { SIGN_IN_CODE_DIGITS } from '@organizer/shared';
+import { SIGN_IN_CODE_DIGITS, type CodeSent } from '@organizer/shared';
 import { useRef, useState, type ReactElement } from 'react';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 import { Button } from '@/components/ui/Button';
@@ -11,12 +11,13 @@ import { Welcome } from './Welcome';
 
 interface CodeStepProps {
   email: string;
+  sentTo: CodeSent['sentTo'];
   onVerify: (code: string) => Promise<void>;
   onResend: () => Promise<void>;
   onChangeEmail: () => void;
 }
 
-export function CodeStep({ email, onVerify, onResend, onChangeEmail }: CodeStepProps): ReactElement {
+export function CodeStep({ email, sentTo, onVerify, onResend, onChangeEmail }: CodeStepProps): ReactElement {
   const styles = useStyles();
   const palette = usePalette();
   const boxes = useRef<OtpInputRef>(null);
@@ -33,8 +34,17 @@ export function CodeStep({ email, onVerify, onResend, onChangeEmail }: CodeStepP
   const keepDigits = (text: string): void =>
     boxes.current?.setValue(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_DIGITS));
 
+  const which = isResent ? 'a new code' : 'a code';
+  const words = {
+    email: { title: 'Check your email', line: `We sent ${which} to ${email}.` },
+    terminal: {
+      title: 'Enter your code',
+      line: `This server sends no mail, so it printed ${which} for ${email} in its terminal.`,
+    },
+  };
+
   return (
-    <Welcome title="Check your email" line={`We sent a ${isResent ? 'new ' : ''}code to ${email}.`}>
+    <Welcome {...words[sentTo]}>
       <OtpInput
         ref={boxes}
         numberOfDigits={SIGN_IN_CODE_DIGITS}

@@ -5,9 +5,15 @@ import { EmailStep } from './EmailStep';
 
 /** `line` says what signing in is for. */
 export function SignInSteps({ line }: { line: string }): ReactElement {
-  const { email, isCodeSent, sendCode, verify, changeEmail } = useSignIn();
-  if (!isCodeSent) return <EmailStep line={line} email={email} onSend={sendCode} />;
+  const { email, sent, sendCode, verify, changeEmail } = useSignIn();
+  if (!sent) return <EmailStep line={line} email={email} onSend={sendCode} />;
   return (
-    <CodeStep email={email} onVerify={verify} onResend={() => sendCode(email)} onChangeEmail={changeEmail} />
+    <CodeStep
+      email={email}
+      sentTo={sent.sentTo}
+      onVerify={(code) => verify(sent.requestId, code)}
+      onResend={() => sendCode(email)}
+      onChangeEmail={changeEmail}
+    />
   );
 }
