@@ -5,7 +5,7 @@ import { scriptSpeech } from '../e2e/support/speech';
 
 const EARLIER =
   'call Ana 3pm London time then send the invoice by five today and also take the bins out every Monday at 8pm ' +
-  'and we need bananas spinach four limes dish soap and coffee';
+  'and we need bananas spinach 4 limes dish soap and coffee';
 const RAMBLE = "um dentist appointment Thursday at 3 no wait at 2 and we're out of milk and eggs";
 
 await withApp(async ({ server, openPhone }) => {
@@ -31,20 +31,20 @@ await withApp(async ({ server, openPhone }) => {
   await button(page, 'Speak').click();
   await speech.say(RAMBLE);
   await speech.begin('oh and I need to renew my passport');
-  await page.clock.runFor(12_000);
+  await page.waitForTimeout(4000);
   await shoot('capture');
   await button(page, 'Stop').click();
   await button(page, 'Save all').waitFor();
   await shoot('review');
   await save();
-  await page.clock.runFor(10_000);
-  await page.getByLabel('Pending').first().waitFor({ state: 'hidden' });
+  await button(page, 'Dismiss').click();
+  await page.getByRole('status').getByText(/./).waitFor({ state: 'hidden' });
   await shoot('inbox');
 
   await page.emulateMedia({ colorScheme: 'dark' });
   await button(page, 'Lists').click();
   await button(page, /^Groceries,/).click();
   await page.getByRole('checkbox', { name: 'Spinach' }).click();
-  await page.clock.runFor(10_000);
+  await page.waitForTimeout(1000);
   await shoot('list');
 });
