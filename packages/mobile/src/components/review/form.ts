@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { titleSchema } from '@organizer/shared';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import type { DraftCard } from '@/hooks/queries/useDraft';
@@ -19,5 +19,9 @@ export function useReviewForm(cards: DraftCard[]): UseFormReturn<ReviewValues> {
     () => ({ titles: Object.fromEntries(cards.map(({ id, title }) => [id, title])) }),
     [cards],
   );
-  return useForm({ resolver, values, mode: 'onChange', resetOptions: { keepErrors: true } });
+  const form = useForm({ resolver, values, resetOptions: { keepErrors: true } });
+  // Titles also change by Undo, merging and a new reading of the transcript, none of which touches a field.
+  const { trigger } = form;
+  useEffect(() => void trigger(), [trigger, values]);
+  return form;
 }
