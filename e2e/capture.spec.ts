@@ -158,7 +158,7 @@ test('words survive a call, a kill and an expired session, and keep the day they
 
   await button(page, 'Back').click();
   await expect(button(page, /^1 to review/)).toBeVisible();
-  expect((await account.call('GET', '/account/export')).items).toEqual([]);
+  expect((await account.call('GET', '/account/export')).item).toEqual([]);
 });
 
 test('a waiting draft speaks up at its time when notifications are allowed', async ({ openInbox }) => {

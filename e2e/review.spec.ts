@@ -7,7 +7,11 @@ import { expect, test } from './support/test';
 
 const MONDAY = '2027-01-04T09:00:00-05:00';
 
-const stored = (account) => account.call('GET', '/account/export');
+async function stored(account) {
+  const { item, entry, capture } = await account.call('GET', '/account/export');
+  return { items: item, entries: entry, captures: capture };
+}
+
 const titles = (page) => page.getByRole('button', { name: /^Edit / });
 const radio = (page, name) => page.getByRole('radio', { name });
 
@@ -120,7 +124,7 @@ test('every chip changes its card, and a changed transcript keeps those edits', 
   await page.keyboard.type('Stain the shed\n');
   await expect(page.getByText('The title cannot be empty')).toHaveCount(0);
 
-  await button(page, 'Transcript').click();
+  await button(page, /^Transcript/).click();
   const transcript = page.getByRole('textbox', { name: 'What you said' });
   await transcript.fill((await transcript.inputValue()).replace('dinosaurs', 'volcanoes'));
   await page.reload();
