@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -153,8 +153,12 @@ test('a new version of the app arrives, and no answer of the API is cached', asy
     await page.goto('/');
     await shellIsKept(page);
     await writeFile(shell, (await readFile(shell, 'utf8')).replace('<html', '<html data-version="next"'));
-    for (const packed of ['gz', 'br']) await rm(`${shell}.${packed}`, { force: true });
+    for (const name of await readdir(join(folder, 'dist'))) {
+      // The server would prefer these compressed copies of the old version.
+      if (/\.(gz|br)$/.test(name)) await rm(join(folder, 'dist', name));
+    }
     execFileSync(process.execPath, [join(MOBILE, 'scripts/build-service-worker.mjs')], { cwd: folder });
+    await server.restart();
 
     await expect(async () => {
       await page.reload();
