@@ -1,7 +1,7 @@
 import { splitAmount } from '../groceries/split-amount';
 import { opensRequest } from './clauses/openings';
 import { startsStatement } from './clauses/shape';
-import { endsWithGrocery, startsWithGrocery } from './thoughts/groceries';
+import { endsWithGrocery, isOneName, startsWithGrocery } from './thoughts/groceries';
 import { textOf } from './title';
 import { FAINT_REPAIR_CUE, REPAIR_CUE } from './vocabulary/chatter';
 import { CHANGE, DROP } from './vocabulary/revisions';
@@ -9,7 +9,7 @@ import { PLAIN_VERBS, CONTACT_VERBS } from './vocabulary/verbs';
 import { DETERMINERS, PEOPLE, SUBJECT_PRONOUNS } from './vocabulary/word-classes';
 import { isNumber } from './words/numbers';
 import { Gap, wordSet, type Token } from './words/token';
-import { isDangling, isFunctionWord, isVerb } from './words/word-kind';
+import { isDangling, isFinite, isFunctionWord, isVerb } from './words/word-kind';
 import { Words } from './words/words';
 
 const CUE_STARTS = wordSet('oh or no wait sorry actually i correction oops make');
@@ -105,6 +105,8 @@ function repairByEcho(slip: Slip): Repair | undefined {
       .some(({ word }) => !isFunctionWord(word) && again.includes(word));
     return isSure && (isSaidAgain || isDangling(said.at(-1)?.word ?? '')) ? restart(slip, from) : undefined;
   }
+  // "Oh wait, the vet is at 10" speaks of an earlier thought.
+  if (startsStatement(words, at) && !said.some(({ word }) => isFinite(word))) return undefined;
   if (from < 0 && isSure && DETERMINERS.has(first)) from = lastWhere((word) => DETERMINERS.has(word));
   if (from < 0 && isSure && (PLAIN_VERBS.has(first) || CONTACT_VERBS.has(first))) {
     from = said.findLastIndex(
@@ -122,10 +124,19 @@ function repairByEcho(slip: Slip): Repair | undefined {
 /** "pumpkin, no sorry, sweet potato": the better words replace the last thing named. */
 function repairLastThing(slip: Slip): Repair | undefined {
   const { said, words, at, isSure } = slip;
-  if (opensRequest(words, at) || startsStatement(words, at) || isFunctionWord(words.word(at)))
+  if (
+    opensRequest(words, at) ||
+    startsStatement(words, at) ||
+    isFunctionWord(words.word(at)) ||
+    isNumber(words.word(at))
+  )
     return undefined;
   const lastThing = startsWithGrocery(words, at) ? endsWithGrocery(said) : 0;
-  if (lastThing > 0) return restart(slip, said.length - lastThing);
+  if (lastThing > 0) {
+    // "Chicken thighs, I mean breasts" is still chicken.
+    const mended = [...said.slice(-lastThing, -1), ...words.tokens.slice(at, at + 1)];
+    return restart(slip, said.length - (lastThing > 1 && isOneName(mended) ? 1 : lastThing));
+  }
   if (!isSure) return undefined;
   const last = said.findLastIndex(({ when }) => !when);
   // "the blue folder, sorry, red folder" and "Dr Lee, sorry, Dr Li" go back as far as the better words reach.

@@ -12,7 +12,7 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../vocabulary/word-classes';
-import { clashes, isDate } from '../when/when';
+import { competes, isDate } from '../when/when';
 import { phrase } from '../words/phrase';
 import { Gap, WHEN, wordSet } from '../words/token';
 import { isDangling, isFinite, isFunctionWord, isModifier, isPossessive, isVerb } from '../words/word-kind';
@@ -41,13 +41,17 @@ const PURPOSE_OF_CONTACT = phrase(`
 const GOING = phrase(
   '(go|run|head|pop|stop|swing|drive|walk|log|sign) (to|by|at|into|in|on|over|down|back|out|online|and)',
 );
-const ELABORATES = phrase("it's | it (is|was|has|keeps|expires|needs) | he's | she's | they're | there's");
+const SAVING_IT = phrase('(add|put) (it|that|them|this) (on|to|in|onto) (my|the|our) _{0,3} (list|calendar)');
+const ELABORATES = phrase(
+  "it's | it (is|was|has|keeps|expires|needs) | he's | she's | they're | there's | (he|she|they) (said|keep|keeps|have|has|are|is|never|still|close|closes|/.+ed/) _ _",
+);
 
 const isAfterTelling = ({ words, joint }: Place): boolean =>
   [1, 2, 3].some((back) => TELLING.has(words.word(joint.start - back)));
 
 function startsRequest(place: Place): boolean {
   const { words, at, joint, clause } = place;
+  if (words.word(joint.start) === 'so' && words.word(at).startsWith('there')) return false;
   if (
     words.has(HAVING, at) &&
     /^(i|we|there)/.test(words.word(at)) &&
@@ -67,6 +71,7 @@ function startsRequest(place: Place): boolean {
     isAfterTelling(place) &&
     /^(i|we)/.test(words.word(at)) &&
     !/^(text|message)$/.test(words.word(clause.bodyStart));
+  if (clause.kind === 'things' && words.word(at) === 'need') return true;
   return plainlyOpensRequest(words, at) && !isSubjectless && !isRelative && !isReported;
 }
 
@@ -74,7 +79,10 @@ function startsRequest(place: Place): boolean {
 function continuesAction({ words, clause, at, before, joint }: Place): boolean {
   if (clause.kind !== 'action' || joint.sign > Sign.Link || joint.gap >= Gap.Pause) return false;
   const sharesObject =
-    isVerb(before) && clause.contentWords === 1 && joint.end > joint.start && joint.gap === Gap.None;
+    isVerb(before) &&
+    (clause.contentWords === 1 || (PLAIN_VERBS.has(before) && words.word(joint.start - 2) === 'to')) &&
+    joint.end > joint.start &&
+    joint.gap === Gap.None;
   const isPurpose =
     (CONTACT_VERBS.has(words.word(clause.bodyStart)) && words.has(PURPOSE_OF_CONTACT, at)) ||
     (words.has(GOING, clause.bodyStart) && joint.gap === Gap.None && joint.end > joint.start && !clause.when);
@@ -106,12 +114,19 @@ function startsNewAction(place: Place): boolean {
   if (clause.kind === 'things')
     return (
       hasObject ||
-      ((isSureVerb || (isLinked && /^(a|an)$/.test(next))) &&
-        next !== '' &&
-        !startsWithGrocery(words, at, true))
+      ((isSureVerb || (isLinked && /^(a|an)$/.test(next))) && next !== '' && !startsWithGrocery(words, at))
     );
-  if (clause.kind === 'statement')
-    return before === WHEN ? hasObject || isSureVerb : !clause.hasModal && hasObject;
+  if (clause.kind === 'statement') {
+    if (before === WHEN) return hasObject || isSureVerb;
+    if (isLinked) return !clause.hasModal && hasObject;
+    return (
+      (hasObject || (isSureVerb && next !== '' && !PREPOSITIONS.has(next))) &&
+      !isVerb(before) &&
+      !isModifier(before) &&
+      !SUBJECT_PRONOUNS.has(before) &&
+      clause.contentWords > 3
+    );
+  }
   if (clause.kind === 'name' && !clause.when && !clause.hasLeadIn)
     return isLinked && joint.gap >= Gap.Comma && hasObject;
   if (isLinked)
@@ -120,11 +135,15 @@ function startsNewAction(place: Place): boolean {
       isSureVerb ||
       (next !== '' &&
         next !== 'and' &&
-        (DETERMINERS.has(next) || !startsWithGrocery(words, at, true)) &&
+        (DETERMINERS.has(next) || !startsWithGrocery(words, at)) &&
         (next !== WHEN || clause.when !== undefined))
     );
   if (clause.contentWords < 2 && clause.kind === 'action' && before !== WHEN) return false;
-  if (isModifier(before)) return false;
+  if (
+    isModifier(before) ||
+    (NAME_STARTERS.has(before) && PARTICLES.has(next) && /^an?$/.test(words.word(at - 2)))
+  )
+    return false;
   return (
     hasObject ||
     (/^(a|an|some)$/.test(next) && (isSureVerb || /^(book|order|schedule|plan)$/.test(verb))) ||
@@ -147,13 +166,13 @@ function startsNewOccasion({ words, clause, at, joint, before }: Place): boolean
     return (
       !isModifier(before) &&
       (opensOccasion(words, at, 0) ||
-        (!startsWithGrocery(words, at, true) &&
+        (!startsWithGrocery(words, at) &&
           (isLinked || endsWithGrocery(words.tokens.slice(Math.max(0, at - 3), at)) > 0)))
     );
-  if (isLinked) return before !== WHEN || joint.sign >= Sign.Link || clashes(clause.when ?? {}, date);
+  if (isLinked) return before !== WHEN || joint.sign >= Sign.Link || competes(clause.when ?? {}, date);
   const isInsideName =
     isModifier(before) || NAME_STARTERS.has(before) || PARTICLES.has(before) || clause.contentWords < 2;
-  const isSecondDate = clause.when !== undefined && clashes(clause.when, date);
+  const isSecondDate = clause.when !== undefined && competes(clause.when, date);
   return (
     !isInsideName &&
     (isSecondDate ||
@@ -196,7 +215,7 @@ function startsNewStatement(place: Place): boolean {
             !/^(it|you|they|there)$/.test(word) &&
             words.gap(verbAt + 2) === Gap.None)))
     );
-  const isThingFirst = clause.kind === 'things' && verbAt > at + 1 && startsWithGrocery(words, at, true);
+  const isThingFirst = clause.kind === 'things' && verbAt > at + 1 && startsWithGrocery(words, at);
   if (joint.sign > Sign.None || before === WHEN) return !isThingFirst;
   if (isAfterTelling(place) && words.word(clause.bodyStart) !== 'text') return false;
   if (
@@ -207,6 +226,7 @@ function startsNewStatement(place: Place): boolean {
     return false;
   if (/^(the|my|our)$/.test(word))
     return !(TAKES_TWO_OBJECTS.has(words.word(clause.bodyStart)) && clause.contentWords === 2);
+  if (clause.kind === 'name') return false;
   const isFamiliarName = isPossessive(word) || PEOPLE.has(word) || NAME_STARTERS.has(word);
   const isPlainVerb =
     /^(is|are|was|has|said|says|needs|wants|likes|loves|thinks|reckons|owes|told|due|expires)$/.test(
@@ -235,7 +255,7 @@ function startsWithDate(place: Place): boolean {
       clause.kind !== 'statement' &&
       statementVerbAt(words, at) !== undefined
     );
-  const isSecondDate = clause.when !== undefined && clashes(clause.when, date) && !date.isLoose;
+  const isSecondDate = clause.when !== undefined && competes(clause.when, date) && !date.isLoose;
   const isOccasion = opensOccasion(words, at, 2);
   const isRequest = opensRequest(words, at) && !(words.has(REMINDER, at) && !isLinked);
   if (!isOccasion && !isRequest && !startsAction(words, at) && statementVerbAt(words, at) === undefined) {
@@ -243,7 +263,7 @@ function startsWithDate(place: Place): boolean {
   }
   if (isLinked || isSecondDate) return true;
   const ownDate = dateAhead(words, at);
-  if (ownDate && clashes(date, ownDate)) return false;
+  if (ownDate && competes(date, ownDate)) return false;
   const isWant = clause.kind === 'things' && !/^(buy|get|grab|up)$/.test(words.word(clause.bodyStart - 1));
   return (
     isWant ||
@@ -262,7 +282,7 @@ function startsSecondDatedThing({ words, clause, at, before }: Place): boolean {
   if (before !== WHEN || !clause.when || (isFunctionWord(words.word(at)) && !DETERMINERS.has(words.word(at))))
     return false;
   const date = dateAhead(words, at);
-  return date !== undefined && clashes(clause.when, date);
+  return date !== undefined && competes(clause.when, date);
 }
 
 function followsTurn(place: Place): boolean {
@@ -292,7 +312,15 @@ export function endsClause(words: Words, clause: OpenClause, joint: Joint): bool
       opensRequest(words, at)
     );
   if (joint.start < clause.heldUntil) return false;
-  if (joint.sign === Sign.Sure) return true;
+  if (joint.sign === Sign.Sure || (joint.sign >= Sign.Link && words.has(SAVING_IT, at))) return true;
+  if (clause.contentWords === 0 && !isUnfinished && at >= clause.bodyStart && clause.start > 0) {
+    // After "remind me an hour before", only the name of the occasion can go on.
+    return (
+      joint.sign > Sign.None ||
+      !/^(the|my|our|it|that|this)$/.test(words.word(at)) ||
+      statementVerbAt(words, at) !== undefined
+    );
+  }
   if (isUnfinished)
     return (
       joint.start >= clause.bodyStart &&

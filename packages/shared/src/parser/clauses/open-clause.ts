@@ -1,7 +1,7 @@
 import { splitLeadIn } from '../thoughts/lead-in';
 import { findDestination, headingAt, type ListRef } from '../thoughts/destination';
-import { shoppingAt, startsWithGrocery } from '../thoughts/groceries';
-import { ADDING } from '../vocabulary/lead-ins';
+import { leadsToGrocery, shoppingAt, startsWithGrocery } from '../thoughts/groceries';
+import { ADDING, POLITE, REMINDER } from '../vocabulary/lead-ins';
 import { CAUSATIVE_VERBS, REPORTING_VERBS } from '../vocabulary/verbs';
 import { SUBJECT_PRONOUNS } from '../vocabulary/word-classes';
 import { combine, isDate, type When } from '../when/when';
@@ -9,6 +9,7 @@ import { phrase } from '../words/phrase';
 import { Gap, wordSet } from '../words/token';
 import { isFinite, isPastTense, isVerb } from '../words/word-kind';
 import type { Words } from '../words/words';
+import { opensOccasion } from './openings';
 import { startsAction } from './shape';
 
 /** A clause as far as it has been read. */
@@ -33,6 +34,7 @@ export interface OpenClause {
 export const CONDITION = phrase(
   '(if (!not|so)|when|whenever|once|before|after|while|next time|as soon as) (!that) | on (the|my) way',
 );
+const IS_IT_LISTED = phrase('(do|did) (i|we) | is | are | if | (check|see) (to see)? (if|whether)');
 const EMBEDS_A_CLAUSE = wordSet(
   'that because if when whenever where whether while which who what why how unless',
 );
@@ -42,7 +44,7 @@ const DESTINATION_REACH = 40;
 
 /** Where "add … to my list" ends, if the destination comes before another request does. */
 function destinationEnd(words: Words, at: number, lists: ListRef[]): number {
-  if (!words.has(ADDING, at)) return 0;
+  if (!words.has(ADDING, at) && !words.has(IS_IT_LISTED, at)) return 0;
   let end = at + 1;
   const isAnotherRequest = (index: number): boolean =>
     /^(add|remind|we|we're|oh)$/.test(words.word(index)) ||
@@ -50,26 +52,37 @@ function destinationEnd(words: Words, at: number, lists: ListRef[]): number {
     (words.word(index) === 'i' && /^(need|should|gotta)$/.test(words.word(index + 1)));
   while (end < at + DESTINATION_REACH && words.gap(end) < Gap.Stop && !isAnotherRequest(end)) end++;
   const destination = findDestination(words.slice(at, end), lists);
-  return destination ? at + destination.end : 0;
+  return destination ? at + destination.end + Number(words.word(at + destination.end) === 'that') * 2 : 0;
 }
 
 export function openClause(words: Words, start: number, lists: ListRef[], isInList: boolean): OpenClause {
   const heading = headingAt(words, start, lists);
-  const { end: bodyStart, intent } = splitLeadIn(words, heading?.end ?? start);
+  const leadIn = splitLeadIn(words, heading?.end ?? start);
+  const { intent } = leadIn;
+  // "… remind me an hour before" is whole, so a lead-in after it opens the next clause.
+  const reminderEnd =
+    start > 0 && intent === 'reminder' ? words.skip(REMINDER, words.skip(POLITE, start)) : 0;
+  const isLeadTime = words.tokens[reminderEnd - 1]?.when?.leadMinutes !== undefined;
+  const bodyStart = isLeadTime ? reminderEnd : leadIn.end;
   const shopping = shoppingAt(words, bodyStart);
+  const heldUntil = destinationEnd(words, bodyStart, lists);
   const isAction = startsAction(words, bodyStart);
-  const isShopping = shopping && (shopping.isSupply || startsWithGrocery(words, shopping.end));
+  const isShopping = shopping && (shopping.isSupply || leadsToGrocery(words, shopping.end));
   const isBareThings =
-    !shopping && !isAction && (isInList || heading !== undefined || startsWithGrocery(words, bodyStart));
+    !shopping &&
+    !isAction &&
+    (isInList ||
+      heading !== undefined ||
+      (startsWithGrocery(words, bodyStart) && !opensOccasion(words, bodyStart, 0)));
   return {
     start,
     bodyStart: isShopping ? shopping.end : bodyStart,
     kind: isShopping || isBareThings ? 'things' : isAction || intent === 'todo' ? 'action' : 'name',
-    heldUntil: destinationEnd(words, bodyStart, lists),
+    heldUntil,
     hasLeadIn: intent !== undefined,
     contentWords: 0,
     awaitsVerbUntil: 0,
-    isCondition: words.has(CONDITION, bodyStart),
+    isCondition: heldUntil === 0 && words.has(CONDITION, bodyStart),
     hasModal: false,
   };
 }

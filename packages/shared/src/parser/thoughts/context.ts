@@ -9,7 +9,8 @@ import { groceriesIn, shoppingAt } from './groceries';
 import { strongerIntent } from './lead-in';
 import { thingsFor } from './listing';
 import { findMention, keysOf } from './mentions';
-import type { Reading } from './read-thought';
+import { namesOccasion } from './occasions';
+import { withoutDates, type Reading } from './read-thought';
 import type { Thought } from './thought';
 
 const SAYS_ONLY_WHEN = phrase(`
@@ -21,7 +22,8 @@ const isRemark = ({ intent, when, things, shape }: Thought): boolean =>
   !when && !things && (intent === 'note' || (!intent && shape !== 'action'));
 
 /** "Remind me an hour before", "put that on my list", "it's due Friday": more about the thought before. */
-function completes(previous: Thought, reading: Reading, { joint }: Clause): boolean {
+function completes(previous: Thought, reading: Reading, { joint, words: whole }: Clause): boolean {
+  if (withoutDates(whole).has(SAVE_IT) && !reading.when) return true;
   const words = new Words(reading.words);
   if (!reading.isEmpty && !words.has(SAVE_IT) && !words.has(SAYS_ONLY_WHEN)) return false;
   const { when, list, intent } = reading;
@@ -50,7 +52,8 @@ function completes(previous: Thought, reading: Reading, { joint }: Clause): bool
 function carriesOn(previous: Thought, reading: Reading, { words, joint, chatter }: Clause): boolean {
   const isNewTopic =
     joint.hasAside || joint.gap >= Gap.Line || chatter.some(({ word }) => /^(also|oh|okay)$/.test(word));
-  if (isNewTopic || !isRemark(reading) || reading.intent) return false;
+  const isNewIdea = words.has(MUSING) && !isRemark(previous);
+  if (isNewTopic || isNewIdea || !isRemark(reading) || reading.intent) return false;
   const refersBack = words.has(CARRY_ON) || chatter.some(({ word }) => word === 'but');
   if (!isRemark(previous)) {
     const isComment =
@@ -150,6 +153,21 @@ export function inherit(thoughts: Thought[], reading: Reading, { words, joint, c
       intent: 'todo',
       shape: 'action',
       words: [...previous.words.slice(0, 1), ...reading.words],
+    });
+  }
+  if (
+    joint.gap < Gap.Stop &&
+    joint.sign === Sign.Link &&
+    reading.when &&
+    reading.shape === 'name' &&
+    previous.shape === 'action' &&
+    /^(the|my)$/.test(words.word(0)) &&
+    !namesOccasion(words, 'name')
+  ) {
+    // "Pay the rent by Friday and the gas bill by Monday".
+    Object.assign(reading, {
+      shape: 'action',
+      words: [...previous.words.slice(0, 1), ...words.tokens.slice(0, 1), ...reading.words],
     });
   }
   if (

@@ -5,6 +5,9 @@ import { isFinite, isPastTense } from '../words/word-kind';
 import type { Words } from '../words/words';
 import type { Thought } from './thought';
 
+const PLANNING = phrase(
+  "<when>* (i'll | we'll | (i|we) will | (i'm|we're|i am|we are) (going to|gonna) | let's)",
+);
 const REARRANGED = phrase(
   'moved|rescheduled|pushed|changed|booked|scheduled|postponed|planned|set|switched|invited|confirmed|due|supposed|(said|told _) to',
 );
@@ -28,7 +31,7 @@ export function pickDate(
   { shape, intent }: Pick<Thought, 'shape' | 'intent'>,
   isOccasion: boolean,
 ): { when?: When; used: Token[] } {
-  const isRemark = shape === 'statement' && intent === undefined;
+  const isRemark = shape === 'statement' && intent === undefined && !words.has(PLANNING);
   const candidates = words.tokens.filter(
     ({ when }, index) => when && !when.isPast && !(isRemark && tellsOfThePast(words, index, when)),
   );

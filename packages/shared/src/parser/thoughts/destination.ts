@@ -1,8 +1,9 @@
 import type { ListKind } from '../../schemas/list.schema';
 import { foldText } from '../../text/fold';
 import { sentenceCase, textOf } from '../title';
-import { BEFORE_LIST_NAME, DESTINATION, HEADING } from '../vocabulary/destinations';
+import { AFTER_HEADING, BEFORE_LIST_NAME, DESTINATION, HEADING, NEW_LIST } from '../vocabulary/destinations';
 import { ADDING, BUYING, NEEDING } from '../vocabulary/lead-ins';
+import { PLAIN_VERBS } from '../vocabulary/verbs';
 import { Gap, wordSet } from '../words/token';
 import { isFinite, isFunctionWord } from '../words/word-kind';
 import { countWords, type Match, type Words } from '../words/words';
@@ -23,7 +24,7 @@ export interface Destination {
 }
 
 const KINDS = ['calendar', 'chores', 'errands', 'shopping', 'notes'] as const;
-const LINKS = wordSet('to on onto in into under for from at');
+const LINKS = wordSet('to on onto in into under for from at my');
 const VAGUE_NAME = /^(|current|new|usual|same|main|running|<when>)$/;
 const LONGEST_NAME = 5;
 
@@ -75,7 +76,12 @@ function placeOf(words: Words, { parts, end }: Match, lists: ListRef[]): Place {
 /** Finds "to my Costco list", "on the calendar" or "to Costco". */
 export function findDestination(words: Words, lists: ListRef[]): Destination | undefined {
   for (let start = 0; start < words.length; start++) {
-    if (!LINKS.has(words.word(start))) continue;
+    const isInfinitive =
+      words.word(start) === 'to' &&
+      PLAIN_VERBS.has(words.word(start + 1)) &&
+      words.word(start + 1) !== 'do' &&
+      words.word(start + 2) !== 'list';
+    if (!LINKS.has(words.word(start)) || isInfinitive) continue;
     const match = words.match(DESTINATION, start);
     const own = ownListAt(words, words.skip(BEFORE_LIST_NAME, start), lists);
     const after = own && words.word(own.end);
@@ -86,31 +92,40 @@ export function findDestination(words: Words, lists: ListRef[]): Destination | u
         isFunctionWord(after ?? '') ||
         after === 'please' ||
         !match);
-    if (own && endsPhrase && own.end >= (match?.end ?? 0) && !/^(from|at|for)$/.test(words.word(start)))
+    if (own && endsPhrase && own.end >= (match?.end ?? 0) && !/^(from|at|for|my)$/.test(words.word(start)))
       return { start, end: own.end, place: own.list };
     if (match && words.isUnbroken(start, match.end, Gap.Comma))
       return { start, end: match.end, place: placeOf(words, match, lists) };
-    if (own && own.end === words.length) return { start, end: own.end, place: own.list };
+    if (own && own.end === words.length && words.word(start) !== 'my')
+      return { start, end: own.end, place: own.list };
   }
   return undefined;
 }
 
+function newListPlace(words: Words, { start, parts }: Match, lists: ListRef[]): Place {
+  const nameAt = start + countWords(parts.opening);
+  const match = words.match(HEADING, nameAt);
+  return match ? placeOf(words, match, lists) : 'any';
+}
+
 /** A destination that is said first: "Errands: …", "for Costco we need …". */
 export function headingAt(words: Words, start: number, lists: ListRef[]): Destination | undefined {
+  const newList = words.match(NEW_LIST, start);
+  if (newList) return { start, end: newList.end, place: newListPlace(words, newList, lists) };
   const match = words.match(HEADING, start);
   const nameAt = words.skip(BEFORE_LIST_NAME, start);
   const own = ownListAt(words, nameAt, lists);
   const end = Math.max(match?.end ?? 0, own?.end ?? 0);
-  if (
-    end === 0 ||
-    !words.isUnbroken(start, end, Gap.Comma) ||
-    (isFinite(words.word(end)) && !/^(i|we)'/.test(words.word(end)))
-  )
-    return undefined;
+  const linkEnd = words.skip(AFTER_HEADING, end);
+  const isSubject = linkEnd === end && isFinite(words.word(end)) && !/^(i|we)'/.test(words.word(end));
+  if (end === 0 || isSubject || !words.isUnbroken(start, end, Gap.Comma)) return undefined;
   const place = own?.end === end ? own.list : match && placeOf(words, match, lists);
   const hasColon = words.tokens[end - 1]?.close.includes(':');
   const isRequestNext = [ADDING, NEEDING, BUYING].some((request) => words.has(request, end));
-  const isNamedAsList = words.word(end - 1) === 'list' || place === 'errands' || place === 'shopping';
+  const isNamedAsList =
+    words.word(end - 1) === 'list' ||
+    /^(errands|groceries)$/.test(words.word(end - 1)) ||
+    (place === 'calendar' && end > start + 1);
   const isKnown = own?.end === end || (typeof place === 'string' && place !== 'any');
   const hasVerbInName =
     match?.end === end &&
@@ -122,5 +137,5 @@ export function headingAt(words: Words, start: number, lists: ListRef[]): Destin
     (hasColon && !hasVerbInName) ||
     (nameAt > start && isRequestNext) ||
     (isKnown && (isNamedAsList || words.gap(end) === Gap.Comma) && end < words.length);
-  return place && isHeading ? { start, end, place } : undefined;
+  return place && isHeading ? { start, end: linkEnd, place } : undefined;
 }

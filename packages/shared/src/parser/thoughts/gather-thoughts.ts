@@ -14,7 +14,8 @@ import { keysOf } from './mentions';
 import { readThought, type Reading } from './read-thought';
 import { dropRepeats } from './repeats';
 import { revise } from './revisions';
-import type { Thought } from './thought';
+import { splitChores } from './things';
+import { spanOf, type Thought } from './thought';
 
 /** Applies "Errands:" or "Tomorrow:" to a clause under it. */
 function applyHeading(heading: Reading, reading: Reading, words: Words, isOneLine: boolean): void {
@@ -89,7 +90,10 @@ export function gatherThoughts(clauses: Clause[], lists: Lists): Thought[] {
     if (heading) applyHeading(heading, reading, words, isOneLine);
     else inherit(thoughts, reading, clause);
     isHeadingUsed = true;
-    thoughts.push(reading);
+    const chores = reading.place === 'chores' && !isOneLine ? splitChores(reading.words) : [];
+    if (chores.length > 1)
+      thoughts.push(...chores.map((chore) => ({ ...reading, words: chore, span: spanOf(chore) })));
+    else thoughts.push(reading);
   });
   return dropRepeats(thoughts, lists.groceries.name);
 }

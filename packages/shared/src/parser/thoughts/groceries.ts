@@ -1,8 +1,10 @@
 import { splitGroceries } from '../../groceries/split-groceries';
+import { isGrocery, termsOf, type Term } from '../../groceries/terms';
+import { wordsOf } from '../../groceries/words';
 import { BUYING, LACKING, NEEDING, RUNNING_OUT } from '../vocabulary/lead-ins';
 import { phrase } from '../words/phrase';
 import { Gap, WHEN, type Token } from '../words/token';
-import { isParticiple } from '../words/word-kind';
+import { isFunctionWord, isParticiple } from '../words/word-kind';
 import type { Words } from '../words/words';
 
 export interface Thing {
@@ -38,25 +40,44 @@ export function groceriesIn(tokens: Token[]): Thing[] {
   return things;
 }
 
-/** Whether a grocery is named here; with `isExact`, by the very next word or two. */
-export function startsWithGrocery(words: Words, at: number, isExact = false): boolean {
-  const knows = (length: number): Thing[] => {
-    let end = at + 1;
-    while (end < at + length && words.gap(end) < Gap.Stop && words.word(end) !== WHEN) end++;
-    return groceriesIn(words.tokens.slice(at, end));
-  };
-  if (!isExact)
-    return knows(GLANCE)
-      .slice(0, 2)
-      .some(({ isKnown }) => isKnown);
-  const [first] = knows(3);
-  return (
-    Boolean(first?.isKnown) &&
-    (first?.tokens.length === 1 ||
-      Boolean(knows(1)[0]?.isKnown) ||
-      !knows(3).some(({ tokens }) => tokens.length > 2))
-  );
+/** Whether a grocery is named here, after any amount and describing words. */
+export function startsWithGrocery(words: Words, at: number): boolean {
+  const terms = termsOf(wordsOf(glance(words, at)));
+  const first = terms.find(({ role }) => role !== 'amount' && role !== 'modifier' && role !== 'determiner');
+  return first !== undefined && isGrocery(first);
 }
+
+/** Whether one of the first things named here is a grocery. */
+export const leadsToGrocery = (words: Words, at: number): boolean =>
+  splitGroceries(glance(words, at))
+    .slice(0, 2)
+    .some(({ isKnown }) => isKnown);
+
+function glance(words: Words, at: number): string {
+  let text = words.tokens[at]?.text ?? '';
+  for (
+    let next = at + 1;
+    next < at + GLANCE && words.gap(next) < Gap.Stop && words.word(next) !== WHEN;
+    next++
+  ) {
+    text += `${words.gap(next) >= Gap.Comma ? ',' : ''} ${words.tokens[next]?.text}`;
+  }
+  return text;
+}
+
+const termsIn = (tokens: Token[]): Term[] => termsOf(wordsOf(tokens.map(({ text }) => text).join(' ')));
+
+/** Whether the lexicon has these words as one name. */
+export const isOneName = (tokens: Token[]): boolean => termsIn(tokens).length === 1;
+
+const ABSTRACT =
+  /^(help|time|money|sleep|space|rest|cash|gas|petrol|fuel|advice|answers?|approval|info|information|ideas?|feedback|volunteers|people|work|practice|exercise|directions|permission|insurance|patience|energy|details|\w+ing)$/;
+
+/** Whether this is a bare noun that the lexicon has never met, as new brands and foods are. */
+export const isNewToUs = (tokens: Token[]): boolean =>
+  tokens.length <= 3 &&
+  tokens.every(({ word }) => !isFunctionWord(word) && !ABSTRACT.test(word) && word !== 'new') &&
+  termsIn(tokens).at(-1)?.role === 'unknown';
 
 /** How many of the last words name a grocery. */
 export function endsWithGrocery(tokens: Token[]): number {

@@ -7,7 +7,7 @@ import { phrase } from '../words/phrase';
 import { Gap } from '../words/token';
 import type { Words } from '../words/words';
 import type { ListRef, Place } from './destination';
-import { groceriesIn, isIdiom, shoppingAt } from './groceries';
+import { groceriesIn, isIdiom, isNewToUs, shoppingAt } from './groceries';
 import { splitThings } from './things';
 import type { Thought } from './thought';
 
@@ -119,7 +119,8 @@ export function thingsFor(
   const found = split(object, undefined, thought);
   const known =
     found.things?.filter((thing) => groceriesIn(thing).some(({ isKnown }) => isKnown)).length ?? 0;
-  if (shopping) return shopping.isSupply || known > 0 ? found : undefined;
+  const isNeeded = words.word(0) === 'we' && found.things?.every(isNewToUs);
+  if (shopping) return shopping.isSupply || isNeeded || known > 0 ? found : undefined;
   const isAllThings = !object.tokens.some(
     ({ word }, index) => index > 0 && /^(the|my|our|to|at|with|on|in|for)$/.test(word),
   );

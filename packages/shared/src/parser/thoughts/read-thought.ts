@@ -1,12 +1,19 @@
 import { CONDITION } from '../clauses/open-clause';
 import { opensRequest } from '../clauses/openings';
 import { startsAction, startsStatement } from '../clauses/shape';
-import { BEING_ADDED, LIST_AFTERTHOUGHT, LIST_QUESTION } from '../vocabulary/destinations';
+import {
+  AN_ITEM,
+  BEING_ADDED,
+  DESTINATION,
+  LIST_AFTERTHOUGHT,
+  LIST_QUESTION,
+} from '../vocabulary/destinations';
 import { ADDING, SIGN_OFF } from '../vocabulary/lead-ins';
 import { MUSING } from '../vocabulary/revisions';
+import { PLAIN_VERBS } from '../vocabulary/verbs';
 import { phrase, type Phrase } from '../words/phrase';
 import { Gap, type Token } from '../words/token';
-import { isFinite, isPastTense } from '../words/word-kind';
+import { isDangling, isFinite, isPastTense } from '../words/word-kind';
 import { Words } from '../words/words';
 import { pickDate } from './dates';
 import { findDestination, headingAt, type Place } from './destination';
@@ -22,9 +29,11 @@ const INTENT_OF_PLACE: Partial<Record<string, Intent>> = {
   chores: 'todo',
   notes: 'note',
 };
-const PRONOUN_ONLY = phrase('(it|that|this|them|those|these|some|one|more|some more) $');
+const PRONOUN_ONLY = phrase(
+  '((i|we)? (need|want))? (it|that|this|them|those|these|some|one|more|some more) $',
+);
 
-const withoutDates = (words: Words): Words =>
+export const withoutDates = (words: Words): Words =>
   words.tokens.some(({ when }) => when) ? new Words(words.tokens.filter(({ when }) => !when)) : words;
 
 /** Leaves out the words before `end`, apart from the dates among them. */
@@ -39,13 +48,22 @@ function dropEnding(words: Words, ending: Phrase): Words {
 /** "When I get home, remind me to call" becomes "remind me to call when I get home". */
 function conditionLast(words: Words): Words {
   const { end: from } = splitLeadIn(words);
-  if (!words.has(CONDITION, from)) return words;
+  if (!words.has(CONDITION, from) || words.find(DESTINATION)) return words;
   const main = words.tokens.findIndex(
     ({ word, gap }, at) =>
       at > from + 1 &&
       ((/^(i|we|remind|don't|remember)$/.test(word) && at > from + 2 && opensRequest(words, at)) ||
-        (gap >= Gap.Comma && startsAction(words, at)) ||
-        (from > 0 && words.word(at - 1) === 'to' && at > from + 3 && startsAction(words, at))),
+        ((gap >= Gap.Comma ||
+          (at > from + 2 &&
+            /^(the|my)$/.test(words.word(at + 1)) &&
+            PLAIN_VERBS.has(word) &&
+            !isDangling(words.word(at - 1)))) &&
+          startsAction(words, at)) ||
+        (from > 0 &&
+          words.word(at - 1) === 'to' &&
+          at > from + 2 &&
+          !/^(go|get|going|back|head|come|drive)$/.test(words.word(at - 2)) &&
+          startsAction(words, at))),
   );
   if (main < 0) return words;
   const condition = words.tokens.slice(from, main - Number(words.word(main - 1) === 'to'));
@@ -57,8 +75,13 @@ function conditionLast(words: Words): Words {
 
 /** Takes out the destination, if the clause names one as somewhere to put things. */
 function takePlace(words: Words, lists: Lists): { place?: Place; rest: Words; after: Token[] } {
-  const heading = headingAt(words, 0, lists.all);
-  if (heading) return { place: heading.place, rest: words.slice(heading.end), after: [] };
+  const heading = headingAt(words, 0, lists.all) ?? headingAt(words, splitLeadIn(words).end, lists.all);
+  if (heading)
+    return {
+      place: heading.place,
+      rest: dropEnding(dropOpening(words, heading.end), BEING_ADDED),
+      after: [],
+    };
   const destination = findDestination(words, lists.all);
   if (!destination) return { rest: words, after: [] };
   const { place, start, end } = destination;
@@ -66,11 +89,19 @@ function takePlace(words: Words, lists: Lists): { place?: Place; rest: Words; af
   const verbAt = splitLeadIn(before).end;
   const isShopping = shoppingAt(before, verbAt) !== undefined;
   const isAdded = before.has(ADDING, verbAt) || before.find(BEING_ADDED) !== undefined || verbAt === start;
-  const isNamedInFull = typeof place === 'string' && place !== 'any' && !/^(for|in)$/.test(words.word(start));
+  const isNamedInFull =
+    typeof place === 'string' &&
+    place !== 'any' &&
+    (place === 'calendar' || !/^(for|in|my)$/.test(words.word(start)));
   const isWanted =
     (isShopping || before.has(LIST_QUESTION, verbAt)) &&
-    (words.word(end - 1) === 'list' || (isShopping && typeof place !== 'string'));
-  if (!isAdded && !isWanted && !(isNamedInFull && !startsAction(before, verbAt)))
+    (/^(list|calendar)$/.test(words.word(end - 1)) || (isShopping && typeof place !== 'string'));
+  const isOwnList =
+    typeof place !== 'string' &&
+    place.kind !== undefined &&
+    words.word(end - 1) === 'list' &&
+    !startsStatement(before, verbAt);
+  if (!isAdded && !isWanted && !((isNamedInFull || isOwnList) && !startsAction(before, verbAt)))
     return { rest: words, after: [] };
   const tail = words.slice(end);
   const after = tail.slice(0, tail.find(LIST_AFTERTHOUGHT)?.start).tokens;
@@ -87,9 +118,8 @@ function takeLeadIns(clause: Words, hasPlace: boolean): { intent?: Intent; rest:
   const first = splitLeadIn(clause);
   if (!hasPlace) return { intent: first.intent, rest: dropOpening(clause, first.end) };
   const added = clause.skip(ADDING, first.end);
-  const asked =
-    added > first.end || shoppingAt(clause, first.end) ? added : clause.skip(LIST_QUESTION, first.end);
-  const second = splitLeadIn(clause, asked);
+  const asked = added > first.end ? added : clause.skip(LIST_QUESTION, first.end);
+  const second = splitLeadIn(clause, clause.skip(AN_ITEM, asked));
   const end = clause.word(second.end) === 'to' ? second.end + 1 : second.end;
   // "I need to add …" calls the adding a to-do, not the thing.
   return { intent: second.intent, rest: dropOpening(clause, end) };
@@ -120,10 +150,12 @@ export function readThought(clause: Words, lists: Lists, isOneLine: boolean): Re
   const { intent: spoken, rest } = takeLeadIns(unplaced, place !== undefined);
   const body = dropEnding(rest, SIGN_OFF);
   const core = withoutDates(body);
-  const shape = shapeOf(core);
+  const shape =
+    place && !startsAction(core) && !/^(i|we|there)\b/.test(core.word(0)) ? 'name' : shapeOf(core);
   const isChore = place === 'any' && shape === 'action' && !lists.into && !shoppingAt(core, 0);
   const placed = isChore ? 'todo' : typeof place === 'string' ? INTENT_OF_PLACE[place] : undefined;
-  const intent = placed === 'calendar' ? placed : strongerIntent(spoken, placed);
+  const implied = core.word(0) === 'remind' ? 'todo' : placed;
+  const intent = placed === 'calendar' ? placed : strongerIntent(spoken, implied);
   const list = placed ? undefined : listFor(place, lists);
   const isEmpty = core.length === 0 || core.has(PRONOUN_ONLY);
   const reading: Reading = {
@@ -139,7 +171,7 @@ export function readThought(clause: Words, lists: Lists, isOneLine: boolean): Re
   if (list)
     return {
       ...reading,
-      ...(!isEmpty || body.length > core.length ? thingsFor(body, list, reading, isOneLine) : {}),
+      ...(!isEmpty || (lists.into && body.length > 0) ? thingsFor(body, list, reading, isOneLine) : {}),
     };
   if (intent === 'note') return reading;
 

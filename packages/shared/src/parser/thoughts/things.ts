@@ -2,7 +2,7 @@ import { splitAmount } from '../../groceries/split-amount';
 import { startsAction } from '../clauses/shape';
 import { textOf } from '../title';
 import { ERRAND_PLACE, LISTS_OF_TITLES } from '../vocabulary/destinations';
-import { ARTICLES } from '../vocabulary/word-classes';
+import { ARTICLES, PREPOSITIONS } from '../vocabulary/word-classes';
 import { isNumber } from '../words/numbers';
 import { phrase } from '../words/phrase';
 import { Gap, type Token } from '../words/token';
@@ -12,7 +12,7 @@ import type { ListRef } from './destination';
 import { groceriesIn } from './groceries';
 
 const BEFORE_THING = phrase(
-  '(and|also|maybe|probably|just|oh|plus|then|get|grab|buy|some more|some|more|any|like)+ (=_)',
+  '(and|also|maybe|probably|just|oh|plus|then|get|grab|buy|some more|some (of (those|that|the))?|more (of (those|that|the))?|any|like)+ (=_) (!of)',
 );
 
 function cutWhere(tokens: Token[], startsThing: (token: Token, index: number) => boolean): Token[][] {
@@ -86,4 +86,23 @@ export function splitThings(tokens: Token[], list?: ListRef): Token[][] {
   return (list?.kind === 'errand' ? splitErrands(tokens) : splitGoods(tokens)).map((thing) =>
     list?.kind === 'errand' && /^(get|grab|buy)$/.test(thing[0]?.word ?? '') ? thing : trimThing(thing),
   );
+}
+
+/** "Laundry and dishes" are two chores; "email Sam and Priya" is one. */
+export function splitChores(tokens: Token[]): Token[][] {
+  const chores: Token[][] = [];
+  for (const name of splitNames(tokens)) {
+    const rest = name.slice(Number(name[0]?.word === 'and'));
+    const last = chores.at(-1);
+    const isAction = (words: Token[]): boolean =>
+      startsAction(new Words(words)) || /ing$/.test(words[0]?.word ?? '');
+    const isOwnChore =
+      !last ||
+      (last.length > 1
+        ? isAction(rest) || (!isAction(last) && !last.some(({ word }) => PREPOSITIONS.has(word)))
+        : rest.length <= 2 || !startsAction(new Words(last)));
+    if (last && (!isOwnChore || rest.length === 0)) last.push(...name);
+    else chores.push(rest);
+  }
+  return chores;
 }

@@ -15,7 +15,7 @@ const REASON = phrase(
 const LOOSE_END = phrase(`
   ((that|which)? (is|are|will be|(i|we) have|(i've|we've) got|start[s]|begin[s]) (going to be|scheduled|happening|set|planned|booked|coming up|held|now)? (on)? |
   and | but | for | at | from | of | to | the | a | my | sometime | starting | repeating | in my | reminder | as | with a reminder | and (repeat|remind me))+ $`);
-const LOOSE_START = phrase("(to|that|about|of|for|and|is|it's|as|with (=a|an)) (=_)");
+const LOOSE_START = phrase("(to|that|about|of|for|on (!call)|and|is|it's|as|with (=a|an)) (=_)");
 const SCHOOL_STARTS = phrase('_{1,2} (starts|begins) $');
 const WILL = phrase(
   "(i|we) (will|shall) (!be) | i'll (!be) | we'll (!be) | (i'm|we're|i am|we are) (going to|gonna) (!the|a|my) | let's",
@@ -51,6 +51,8 @@ export function trimTitle(all: Words, thought: Thought): Pick<Thought, 'words' |
   }
   const end = words.has(SCHOOL_STARTS) ? undefined : words.find(LOOSE_END);
   if (end && end.start > 0) words = words.slice(0, end.start);
+  if (words.length > 1 && /^(on|in)$/.test(words.word(words.length - 1)) && shape !== 'action')
+    words = words.slice(0, -1);
   const reminder = words.find(EVENT_REMINDER);
   if (reminder && OCCASIONS.has(words.word(reminder.start - 1))) words = words.without(reminder);
   const first = Number(words.length > 1 && ARTICLES.has(words.word(0)));

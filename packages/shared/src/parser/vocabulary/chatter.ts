@@ -56,7 +56,7 @@ export const IDLE_REMARK = phrase(`
   (i (think|guess|forget|forgot|know|don't know|don't remember|can't remember) | (that|this) (is|was) (it|all) | (that's|that is) (right|fine|good|a lot|important|the list) | (that|it) should (do it|be it|cover it|be enough) |
   (i|we) (need|have|should|got|gotta|must) (to)? | i keep forgetting (it|that)? | i (can't|don't) (think of|remember) (anything|what) (else|it was)? | (i know)? there was (something|one more thing|more) (else)? |
   (i'm|i am) (forgetting|missing) something | (am i|what am i) (forgetting|missing) (anything|something)? | did i (forget|miss) (anything|something) | is that (it|all|everything) | nope | nothing (else)? | whatever | so much to do |
-  testing (testing)* | is this (thing)? (on|working|recording) | (a|the)? (quick)? (list|brain dump) | it's gone | lost it | i lost my train of thought | it'll come (back)? to me | stop | the end | all done | for (now|sure) | please) $`);
+  testing (testing)* | is this (thing)? (on|working|recording) | (a|the)? (quick)? (list|brain dump) | it's gone | lost it | i lost my train of thought | it'll come (back)? to me | stop | the end | all done | (read|tell) (it|me) (back|the list|my list) (to me)? | for (now|sure) | please) $`);
 
 /** The first word of every phrase above that can be part of a joint, so most words are passed over at once. */
 export const CHATTER_STARTS = wordSet(`

@@ -1,7 +1,7 @@
 import { phrase } from '../words/phrase';
 
 const ADVERB = `(really|just|also|still|probably|definitely|actually|finally|maybe|totally|seriously|basically|honestly|
-  absolutely|desperately|urgently|like|kind of|kinda|do|so|please|quickly|then)`;
+  absolutely|desperately|urgently|like|kind of|kinda|do (=need|have to|want)|so|please|quickly|then)`;
 const WE = `((i|we) ${ADVERB}*)`;
 const WE_ARE = `((i'm|we're|were|i am|we are) ${ADVERB}*)`;
 const WE_HAVE = `((i've|we've|i have|we have) ${ADVERB}*)`;
@@ -12,7 +12,7 @@ const MAKE =
   '(set|setup|make|create|add|put|give|send|schedule|program|leave|get|have|need|want|place|do|enter|start|issue)';
 
 export const POLITE = phrase(`
-  please | kindly | just | (hey|hi|okay)? (siri|alexa|google|cortana|olly|assistant|computer) (=please|can|could|remind|set|add|put|i|create|schedule|make) |
+  please | kindly | just | (hey|hi|okay)? (siri|alexa|google|cortana|olly|assistant|computer) (=please|can|could|remind|set|add|put|i|create|schedule|make|book|mark|tell|give|note|notify|<when>) |
   (if|is it possible|do you think)? (can|could|will|would) you (please|also|just|kindly|maybe)* (be (willing|able|so kind as) to|mind)? |
   (if|do you think|i was hoping|i wonder if|is there any way) you (can|could|would) | is it possible (for you)? to |
   (i|we) (would like|want|need|would love) (for)? you to | (i'd|we'd) (like|love) (for)? you to | do me a (favor|favour) and? | go ahead and |
@@ -26,7 +26,7 @@ export const TO_DO = phrase(`
   ${HEDGE}? (i've|we've) ${ADVERB}* (got to|gotta|been meaning to) | ${HEDGE}? (i'll|we'll) ${ADVERB}* (need|have) to | (i'd|we'd) (better|like to) |
   ${HEDGE}? ${WE_ARE} (supposed to|meant to|(going to|gonna) (need|have) to) |
   ${ADVERB}* (gotta | need to | (have|got) to (!be) | must (!be|have) | should (=really|probably|also)) |
-  (${WE}? (don't|do not|can't|mustn't|must not) (let me)? forget <when>? (to|that? (=i|we) )) | remember <when>? to | (make|be) sure (to|that? (i|we|you) (!have|are|can|don't)) |
+  (${WE}? (don't|do not|can't|mustn't|must not) (let me)? forget <when>? (to|that? (=i|we) )) | remember <when>? to | (make|be) sure (to|that? (i|we|you) (don't forget to|remember to|(!have|are|can|don't))) | (keep|stop) me from forgetting (to)? |
   note to self to | (todo|to do|task) (=<when>|is)? $ | (add|create|make|new) (a|an)? (new)? (task|todo|to do) (to|for|called)? (!list) | it's time to)
   ${ADVERB}*`);
 
@@ -54,17 +54,19 @@ export const HAVING = phrase(`
 /** Verbs that put something on a list or a calendar. */
 export const ADDING_SOURCE = `(add|put|include|insert|throw|stick|pop|chuck|toss|place|list|write|jot|mark|note|enter|save|append|tack|log|record|
   adding|putting|schedule|set|pencil|block|create|make|book|update|slap|bung)`;
-export const ADDING = phrase(`${ADDING_SOURCE} (down|in (!<when>)|up|off|out)? (that (=i|we|there))?`);
+export const ADDING = phrase(
+  `${ADDING_SOURCE} (!sure) (down|in (!<when>)|on (!<when>)|up|off|out)? (that (=i|we|there))? | replace _{1,3} with | swap _{1,3} for`,
+);
 
 /** Makes an event of a dated thought: "schedule …", "create an event for …". */
 export const SCHEDULING = phrase(`
   (schedule|create|add|make|set|put|new|enter|book|mark) (up|in)? (me)? (a|an|the|this)? (new|calendar|recurring|repeating|<when>)* (event|entry) (reminder)? <when>*
     (for|called|titled|named|about|of|that|to|as|saying)? (!with|at|$) |
-  (pencil|slot) (me)? in | block (off|out) (time)? <when>* (for|to)? | (mark|flag|set|save|reserve|block) (down)? <when>+ (down)? (as|for) | mark (down)? that`);
+  (pencil|slot) (me)? in | block (off|out) (time)? <when>* (for|to)? | (mark|flag|set|save|reserve|block) (down)? <when>+ (down)? (as|for) | mark (down)? that | save the date <when>* for?`);
 
 /** Left out before the name of an occasion: "set up a meeting". */
 export const ARRANGING = phrase(
-  '(schedule|add|set|setup|put|create|make|book|mark|arrange|plan|enter) (up|in|down)? (me)? <when>? (a|an)? new?',
+  '(schedule|add|set|setup|put|create|make|book (!club)|mark|arrange|plan|enter) (up|in|down)? (me)? <when>? (a|an)? new?',
 );
 
 const MORE = `(some more|more|some|any)?`;
@@ -91,4 +93,5 @@ export const LACKING = phrase(`
 export const SIGN_OFF = phrase(`
   (please | thanks | thank you | for me | as well | too | also | again please | okay | yeah | i (think|guess|suppose) | or (something|whatever) (like that)? |
   and (stuff|things) (like that)? | at some point | if (you (can|could|would|don't mind)|possible) | (i would|i'd) appreciate (it|that) | (will|would|can|could) you |
-  so (that)? i (don't|won't) forget (it|about it)? | (that|it) would be (great|nice|helpful) | for sure | you know | like seriously | seriously | though)+ $`);
+  so (that)? i (don't|won't) forget (it|about it)? | (that|it) would be (great|nice|helpful) | for sure | you know | like seriously | seriously | though |
+  and? (set|add|save|schedule|mark) (it|that|this|the event) (up|down)? | and? then? read (it|the list) (back|out) (to me)? | and? (set|create|add|make) a? reminder | like)+ $`);

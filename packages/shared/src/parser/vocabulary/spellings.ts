@@ -14,6 +14,7 @@ const VARIANTS: Record<string, string> = {
   "today's": 'todays',
   tonight: 'tonite',
   "tonight's": 'tonights',
+  morning: 'morn mornin',
   afternoon: 'arvo',
   tuesday: 'teusday tusday',
   wednesday: 'wensday wednsday wendsday wedensday',

@@ -45,3 +45,7 @@ export const PEOPLE = wordSet(`
 export const PLUS_BRANDS = wordSet(`
   disney paramount espn tv apple discovery walmart amc google canal playstation ps nintendo chatgpt gpt hulu
   fitness news icloud mgm bet iphone one a b c kindle uber prime`);
+
+/** After a word that may be a verb, these show that it is a noun: "phone bill", "oil change". */
+export const COMPOUND_ENDS = wordSet(`
+  of due bill number charger change filter case bottle results list code password address size fee fees license licence permit`);

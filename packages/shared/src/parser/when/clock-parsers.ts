@@ -1,4 +1,5 @@
 import { BEFORE_LABEL, COUNTED } from '../vocabulary/calendar';
+import { OCCASIONS } from '../vocabulary/events';
 import { wordSet } from '../words/token';
 import { canFollowNumber } from '../words/word-kind';
 import { pieceParser, type Around, type Reading } from './piece';
@@ -8,10 +9,10 @@ const NOON = '(12? (noon|midday|mid day|midnight|mid night))';
 const HOUR = `(/1[0-2]|0?[1-9]/|${NOON})`;
 const MINUTES_AND_HOUR = `((a? quarter|half|3 quarters|/[1-5]?\\d/ (minute[s]|min[s])?) (past|after) | (a? quarter|/[1-5]?\\d/ (minute[s]|min[s])|20|25) (to|until|of) | a? quarter before | half) ${HOUR}`;
 const DIGITS = `(/([01]?\\d|2[0-4])[:.;h]?[0-5]\\d(:\\d\\d)?/ | /[01]?\\d|2[0-3]/ (/[0-5]\\d/ (!th) minutes?|hundred hours?)?)`;
-const TIME = `((${MINUTES_AND_HOUR}|${NOON}|${DIGITS}|/\\d\\d?[ap]/) (o'clock|o clock|hrs)? (am|pm|a m|p m)? (ish|sharp|on the dot)?)`;
+const TIME = `((${MINUTES_AND_HOUR}|${NOON}|${DIGITS}|/\\d\\d?[ap]/) (o'clock|o clock|hrs|hours (=.|,|on|$))? (am|pm|a m|p m)? (ish|sharp|on the dot)?)`;
 const ROUGHLY = '(about|around|approximately|roughly|like|maybe|say|exactly)';
 
-const SURELY_A_TIME = /[ap] ?m\b|clock|:\d\d|noon|mid|past|quarter|ish|sharp|minutes? to/;
+const SURELY_A_TIME = /[ap] ?m\b|clock|:\d\d|noon|mid|past|quarter|ish|sharp|minutes? to|\d{4} h/;
 const SETS_A_TIME = wordSet(
   'alarm reminder set scheduled appointment meeting it booked moved rescheduled pushed changed',
 );
@@ -38,7 +39,12 @@ function readTime(time: string, lead: string | undefined, around: Around): Readi
   const clocks = [readClock(time)];
   const isLabel = !lead && BEFORE_LABEL.has(around.before);
   if (SURELY_A_TIME.test(time)) return isLabel && !/m\b|clock/.test(time) ? undefined : { clocks };
-  if (isLabel || around.isFollowedBy(COUNTED) || /^(19|20)[2-9]\d$|^(7 11|711|0)$/.test(time))
+  if (
+    isLabel ||
+    around.isFollowedBy(COUNTED) ||
+    /^(7 11|711|0)$/.test(time) ||
+    (/^(19|20)\d\d$/.test(time) && lead !== 'at')
+  )
     return undefined;
   if (lead?.startsWith('at')) {
     const isCount =
@@ -49,7 +55,10 @@ function readTime(time: string, lead: string | undefined, around: Around): Readi
   const isTwoPart = /\D/.test(time);
   if (lead === 'for' || lead === 'to')
     return SETS_A_TIME.has(around.before) || (isTwoPart && lead === 'for') ? { clocks } : undefined;
-  if (lead && lead !== 'about') return { clocks };
+  const endsThought =
+    /^(\.|)$/.test(around.after) &&
+    (OCCASIONS.has(around.before) || /^(back|it's|meet|leave)$/.test(around.before));
+  if ((lead && lead !== 'about') || (endsThought && isTwoPart)) return { clocks };
   return {
     clocks,
     needs: isTwoPart || /^(in|tonight|this|lunchtime|,)$/.test(around.after) ? 'beside' : 'after',
@@ -76,10 +85,9 @@ export const clockParsers = [
     },
   ),
   pieceParser(
-    `at (minutes: 5|10) to (hour: ${HOUR}) (!/[0-5]\\d/) (half: am|pm)?`,
-    ({ minutes, hour, half = '' }) => ({
-      clocks: [readClock(`${minutes} to ${hour} ${half}`)],
-    }),
+    `(lead: at|by)? (minutes: 5|10) to (hour: ${HOUR}) (!/[0-5]\\d/) (half: am|pm)?`,
+    ({ lead, minutes, hour, half = '' }, { before }) =>
+      (lead !== undefined || before === "it's") && { clocks: [readClock(`${minutes} to ${hour} ${half}`)] },
   ),
   pieceParser(
     `(lead: from|between|at)? ${ROUGHLY}? (from: ${TIME}) (link: to|until|through|-|and) ${ROUGHLY}? (to: ${TIME})`,
@@ -88,7 +96,10 @@ export const clockParsers = [
       if ((link === 'and') !== (lead === 'between') || BEFORE_LABEL.has(around.before)) return undefined;
       if (
         /^(20|25)$/.test(from) ||
-        (lead === 'at' && link === 'to' && /^(5|10)$/.test(from) && !to.includes(':'))
+        ((lead === 'at' || around.before === "it's") &&
+          link === 'to' &&
+          /^(5|10)$/.test(from) &&
+          !to.includes(':'))
       )
         return undefined;
       if (!SURELY_A_TIME.test(to) && around.isFollowedBy(COUNTED)) return undefined;
@@ -97,8 +108,9 @@ export const clockParsers = [
     },
   ),
   pieceParser(
-    `at (times: ${TIME} (,? ${TIME}){0,4} ,? and (again)? (at)? ${TIME})`,
-    ({ times = '' }, around) => {
+    `(lead: at|for) (times: ${TIME} (,? ${TIME}){0,4} ,? and (again)? (at)? ${TIME})`,
+    ({ lead, times = '' }, around) => {
+      if (lead === 'for' && !SURELY_A_TIME.test(times)) return undefined;
       const each = times.split(/ ,? ?and (?:again )?(?:at )?| , |(?<=m) (?=\d)/);
       const isNewThought =
         / at /.test(times) && !/again/.test(times) && !/^(\.|,|every|daily|on|and|)$/.test(around.after);
@@ -124,12 +136,19 @@ export const clockParsers = [
   })),
   pieceParser(
     `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by)? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
-    ({ lead, part = '' }, { after }) => {
+    ({ all = '', lead, part = '' }, { after }) => {
       const isAdjective = !canFollowNumber(after) && !/^\d/.test(after);
       if (lead && !isAdjective) return { dayPart: dayPartOf(part), isLoose: true };
-      return { dayPart: dayPartOf(part), needs: /^\d+:/.test(after) ? 'beside' : 'after' };
+      return {
+        dayPart: dayPartOf(part),
+        needs: /^\d+:/.test(after) || /^(early|late) /.test(all) ? 'beside' : 'after',
+      };
     },
   ),
+  pieceParser('(the)? end of (=today|tomorrow|this /[a-z]+day/|/[a-z]{3,6}day/)', () => ({
+    dayPart: 'endOfDay',
+    needs: 'beside',
+  })),
   pieceParser('first thing', () => ({ dayPart: 'morning', needs: 'beside' })),
   pieceParser(
     '(lead: at|around|by)? (lunchtime|lunch time) | (at|during) lunch (!with)',

@@ -16,6 +16,8 @@ function spell(word: string): string {
   if (IS_PLAIN.test(word)) return NUMBER_WORDS.get(word) ?? word.replace(/^(noon|\w+(?=ish$))ish$/, spellIsh);
   if (NUMERIC_DATE.test(word)) return word;
   return word
+    .replace(/^@(?=\d)/, 'at ')
+    .replace(/^([a-z]{3,9})[-/.](\d\d?)(?:[-/.](\d{4}))?$/, '$1 $2 $3')
     .replace(/(\d)(?:st|nd|rd|th)(?:'s)?\b/g, '$1th')
     .replace(/(\d)(?!th\b|[ap]$)([a-z])/g, '$1 $2')
     .replace(/^(\D{3,9})(\d)/, '$1 $2')

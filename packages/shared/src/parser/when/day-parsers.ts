@@ -37,7 +37,7 @@ function dateOf(monthName = '', day = '', year?: string): When | undefined {
 }
 
 const AHEAD: Record<string, number> = { this: 0, current: 0, next: 1, following: 1, coming: 1, upcoming: 1 };
-const WHICH = '((this|the)? (next|following|coming|upcoming)|this|the current)';
+const WHICH = '((this|the)? (next|following|upcoming)|(this|the) coming|this|the current)';
 const aheadOf = (which = 'this'): number => AHEAD[which.split(' ').pop() ?? ''] ?? 0;
 
 /** chrono reads dates in figures; a leap year as reference lets 29 February through. */
@@ -135,6 +135,16 @@ export const dayParsers = [
       Number(day) > 0 &&
       Number(day) <= 31 && { weekdays: weekdaysIn(weekday), dayOfMonth: Number(day) },
   ),
+  pieceParser(`(day: ${DAY}) (=of (this|next|the next|every|each) month)`, ({ day = '' }) => ({
+    dayOfMonth: parseInt(day),
+  })),
+  pieceParser(
+    `the (day: ${ORDINAL}) and (the)? (other: ${ORDINAL}) (=of (every|each|the) month)`,
+    ({ day = '', other = '' }) => ({
+      dayOfMonth: parseInt(day),
+      otherDayOfMonth: parseInt(other),
+    }),
+  ),
   pieceParser('(on|by) the (day: /[12]?[1-9]|[123]0|31/) (=at|.|$)', ({ day }) => ({
     dayOfMonth: Number(day),
   })),
@@ -197,7 +207,7 @@ export const dayParsers = [
       if (period === 'year')
         return isEdge
           ? { yearsAhead: ahead, month: isEnd ? 12 : isMiddle ? 6 : 1, ...day }
-          : isPointedAt && { yearsAhead: ahead, needs: 'after' };
+          : isPointedAt && { yearsAhead: ahead, needs: 'beside' };
       if (period === 'month') {
         if (!isPointedAt) return edge === 'of' && which === 'the' && { needs: 'after' };
         return {

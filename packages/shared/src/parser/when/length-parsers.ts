@@ -55,10 +55,11 @@ export const lengthParsers = [
   pieceParser(
     `(lead: in|within|after|for|the)? (about|around|like|roughly|exactly|the next|just)? (length: ${LENGTH}) (or so)?
      (tail: time (from now)?|from now|later|hence|ago|from|after|on|before|prior to|ahead of (!time)|beforehand|prior|ahead (of time)?|early|earlier|in advance|long|reminder|warning|notice|heads up)?`,
-    ({ all = '', lead, length, tail = '' }, { before }) => {
+    ({ all = '', lead, length, tail = '' }, { before, after }) => {
       const amount = readLength(length);
       if (tail === 'ago') return { isPast: true };
-      if (/^(time|from now|later|hence)/.test(tail)) return { shift: amount };
+      const fromNow = { shift: amount, ...(inMinutes(amount) > amount.minutes && { daysAhead: 0 }) };
+      if (/^(time|from now|later|hence)/.test(tail)) return fromNow;
       if (/^(before|prior|ahead|earl|in advance)/.test(tail)) {
         // Followed by a day, the refiner makes this a shift: "two days before Christmas".
         return {
@@ -67,11 +68,14 @@ export const lengthParsers = [
         };
       }
       if (/^(reminder|warning|notice|heads)/.test(tail)) return { leadMinutes: inMinutes(amount) };
-      if (lead === 'in' || lead === 'within') return { shift: amount, isLoose: lead === 'within' };
+      if ((lead === 'in' || lead === 'within') && tail !== 'from')
+        return { ...fromNow, isLoose: lead === 'within' };
       if (/^(from|after|on)$/.test(tail) && !(lead === 'for' && tail === 'on'))
         return { shift: amount, needs: 'beside' };
-      if (lead === 'after') return { shift: amount, isLoose: true };
-      if (lead === 'for' && /^(timer|alarm|reminder)$/.test(before)) return { shift: amount };
+      if (!lead && /^(today|tomorrow)$/.test(after) && /week|fortnight/.test(all))
+        return { shift: amount, needs: 'beside' };
+      if (lead === 'after') return { ...fromNow, isLoose: true };
+      if (lead === 'for' && /^(timer|alarm|reminder)$/.test(before)) return fromNow;
       return (lead === 'for' || tail === 'long') && { length: amount };
     },
   ),

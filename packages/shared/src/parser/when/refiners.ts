@@ -3,7 +3,7 @@ import { REPAIR_CUE_SOURCE } from '../vocabulary/chatter';
 import { phrase, type Phrase } from '../words/phrase';
 import { wordSet } from '../words/token';
 import { wordBefore, type Context, type Piece } from './piece';
-import { clashes, combine, correct, hasDay, hasTime, isDate, type When } from './when';
+import { clashes, combine, competes, correct, hasDay, hasTime, isDate, type When } from './when';
 
 const GLUE = phrase(
   ',? (preferably|probably|maybe|sometime|say|starting|beginning)? (at|on|in|of|by|for|from|before|around|-)? (the)? $',
@@ -49,18 +49,48 @@ function corrected(first: When, better: Piece, isEnd: boolean): When {
   return correct(first, isDayNumber ? { dayOfMonth: Number(better.text) } : better.when);
 }
 
-/** What two neighbouring pieces mean together, if they belong together. */
-function together(first: Piece, second: Piece, gap: string, before: string): When | undefined {
+/** What two neighbours mean together, if they belong together. `before` is the word ahead of the first. */
+type Join = (first: Piece, second: Piece, gap: string, before: string) => When | undefined;
+
+/** "Thursday, no wait, Friday" and "from Monday to Wednesday". */
+function asCorrectionOrRange(first: Piece, second: Piece, gap: string, before: string): When | undefined {
   const [a, b] = [first.when, second.when];
   const bareGap = gap.replace(/[,.] /g, '');
   const correction = bareGap && !first.needs && matchGap(CORRECTION, bareGap);
   if (correction) return corrected(a, second, Boolean(correction.groups?.end));
   if (bareGap && !first.needs && matchGap(CONTRAST, bareGap)) return a;
-  if (matchGap(RANGE, gap) || (gap === 'and ' && before === 'between')) {
-    return !a.end && isDate(a) && isDate(b) && !(first.needs && second.needs) ? { ...a, end: b } : undefined;
+  const isRange = matchGap(RANGE, gap) || (gap === 'and ' && before === 'between');
+  if (!isRange || a.end || !isDate(a) || !isDate(b) || (first.needs && second.needs)) return undefined;
+  // In "Monday to Wednesday at 9" the time is the start's.
+  return hasDay(b) && hasTime(b) && !hasTime(a)
+    ? { ...a, clocks: b.clocks, dayPart: b.dayPart, end: b }
+    : { ...a, end: b };
+}
+
+/** "On Friday", "at 3" and "London time". */
+function asOneMoment(first: Piece, second: Piece, gap: string): When | undefined {
+  const [a, b] = [first.when, second.when];
+  if (
+    !(matchGap(GLUE, gap) || (gap === 'after ' && a.weekdays && hasDay(b))) ||
+    (gap.includes('-') && competes(a, b))
+  )
+    return undefined;
+  if (
+    a.weekdays &&
+    !a.repeat &&
+    !b.weekdays &&
+    hasDay(b) &&
+    !hasTime(a) &&
+    /^(before|after) (the )?$/.test(gap)
+  ) {
+    // "The Sunday before Easter" is the first Sunday from a week before it.
+    return {
+      ...b,
+      weekdays: a.weekdays,
+      shift: { months: 0, days: gap.startsWith('after') ? 1 : -7, workdays: 0, minutes: 0 },
+      isCountedFrom: true,
+    };
   }
-  if (!matchGap(GLUE, gap)) return undefined;
-  if (a.end && hasDay(a.end) && hasTime(a) && !clashes(a.end, b)) return { ...a, end: combine(a.end, b) };
   if (a.leadMinutes !== undefined)
     return a.length && gap === '' && hasDay(b) ? { ...b, shift: a.length } : undefined;
   const isUnsupported =
@@ -77,20 +107,23 @@ function together(first: Piece, second: Piece, gap: string, before: string): Whe
   return combine(a, b);
 }
 
-/** Makes one phrase of "on Friday", "at 3" and "London time", and of a slip with its correction. */
-function joinNeighbours(pieces: Piece[], { text }: Context): Piece[] {
-  const phrases: Piece[] = [];
-  for (const piece of pieces) {
-    const last = phrases.at(-1);
-    const gap =
-      last && piece.index - last.stop < LONGEST_GAP ? text.slice(last.stop + 1, piece.index + 1) : undefined;
-    const when = last && gap !== undefined && together(last, piece, gap, wordBefore(text, last.index));
-    if (last && when)
-      Object.assign(last, { when, text: text.slice(last.index, piece.stop), needs: undefined });
-    else phrases.push(piece);
-  }
-  return phrases;
-}
+const joining =
+  (join: Join) =>
+  (pieces: Piece[], { text }: Context): Piece[] => {
+    const phrases: Piece[] = [];
+    for (const piece of pieces) {
+      const last = phrases.at(-1);
+      const gap =
+        last && piece.index - last.stop < LONGEST_GAP
+          ? text.slice(last.stop + 1, piece.index + 1)
+          : undefined;
+      const when = last && gap !== undefined && join(last, piece, gap, wordBefore(text, last.index));
+      if (last && when)
+        Object.assign(last, { when, text: text.slice(last.index, piece.stop), needs: undefined });
+      else phrases.push(piece);
+    }
+    return phrases;
+  };
 
 /** Takes in the words that introduce a phrase, and drops the phrases that only look like dates. */
 function settle(phrases: Piece[], { text }: Context): Piece[] {
@@ -115,4 +148,6 @@ function settle(phrases: Piece[], { text }: Context): Piece[] {
   });
 }
 
-export const refiners = [keepLongest, joinNeighbours, settle].map(refiner);
+export const refiners = [keepLongest, joining(asOneMoment), joining(asCorrectionOrRange), settle].map(
+  refiner,
+);

@@ -21,7 +21,10 @@ export function repeatRule(
     INTERVAL: interval > 1 && interval,
     BYDAY: onDays?.map((weekday) => `${nth ?? ''}${DAY_CODES[weekday]}`).join(','),
     BYMONTH: dayOfMonth === undefined && month,
-    BYMONTHDAY: frequency === 'MONTHLY' && !when.isOrderUnclear && dayOfMonth,
+    BYMONTHDAY:
+      frequency === 'MONTHLY' &&
+      !when.isOrderUnclear &&
+      [dayOfMonth, when.otherDayOfMonth].filter(Boolean).join(','),
     COUNT: countsDays && !until && length.days,
     UNTIL: until?.replaceAll('-', ''),
   };

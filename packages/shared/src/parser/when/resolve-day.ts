@@ -88,9 +88,10 @@ function unshiftedDay(when: When, today: string, country: string): string | unde
 /** The day that was meant, counted from `today`; nothing when the calendar has no such day. */
 export function resolveDay(when: When, today: string, country: string): string | undefined {
   const { shift, weekdays } = when;
-  const day = unshiftedDay(when, today, country);
+  const day = unshiftedDay(when.isCountedFrom ? { ...when, weekdays: undefined } : when, today, country);
   if (!day || !shift) return day;
   const weekday = weekdays?.[0];
+  if (weekday !== undefined && when.isCountedFrom) return nextWeekday(shiftDay(day, shift), weekday);
   if (weekday === undefined || when.daysAhead === undefined) return shiftDay(day, shift);
   // "In two weeks on Tuesday" is that week's Tuesday.
   const shifted = shiftDay(day, shift);

@@ -35,11 +35,9 @@ function startMinutes(when: When, leaning: Leaning): number[] {
 
 /** The days on which it could start, soonest first. A repeat offers the next round too, in case this one has passed. */
 function startDays(when: When, today: string, country: string): string[] {
-  const from = (day: string): string[] =>
-    (when.weekdays ?? [undefined]).flatMap(
-      (weekday) =>
-        resolveDay(weekday === undefined ? when : { ...when, weekdays: [weekday] }, day, country) ?? [],
-    );
+  const choices = when.weekdays?.map((weekday) => ({ ...when, weekdays: [weekday] })) ?? [when];
+  if (when.otherDayOfMonth) choices.push({ ...when, dayOfMonth: when.otherDayOfMonth });
+  const from = (day: string): string[] => choices.flatMap((choice) => resolveDay(choice, day, country) ?? []);
   const days = when.repeat || !hasDay(when) ? [...from(today), ...from(addDaysTo(today, 1))] : from(today);
   return days.filter((day) => day < LAST_YEAR && day > '1').sort();
 }
@@ -79,7 +77,7 @@ function findStart(
   const [firstDay] = days;
   if (!firstDay || readings.length === 0) return firstDay ? { day: firstDay } : undefined;
   // With no day, a bare hour is the next time that the clock shows it; so it is for "today", while there is one.
-  const isOpen = !when.repeat && (!hasDay(when) || when.daysAhead === 0);
+  const isOpen = !when.repeat && (!hasDay(when) || (when.daysAhead === 0 && !when.shift));
   const starts = days.flatMap((day) =>
     (isOpen ? readings : readings.slice(0, 1)).map((minutes) => ({ day, minutes })),
   );

@@ -33,6 +33,8 @@ export interface When {
   year?: number;
   month?: number;
   dayOfMonth?: number;
+  /** "The 1st and 15th". */
+  otherDayOfMonth?: number;
   /** "3/4": the month and day swap in most locales. */
   isOrderUnclear?: boolean;
   /** Which weekday, or with none which week, of the month. */
@@ -40,6 +42,8 @@ export interface When {
   holiday?: string;
   /** "A week from …", "in ten minutes". */
   shift?: Length;
+  /** The weekday is the first one from the shifted day: "the Sunday before Easter". */
+  isCountedFrom?: boolean;
   clocks?: Clock[];
   dayPart?: DayPart;
   zone?: string;
@@ -80,19 +84,32 @@ export const isDate = (when: When): boolean =>
 const namesOneDay = (when: When): boolean =>
   when.daysAhead !== undefined || when.dayOfMonth !== undefined || when.holiday !== undefined;
 
+const SIMPLE_FIELDS = [
+  'weekdays',
+  'weeksAhead',
+  'monthsAhead',
+  'year',
+  'month',
+  'nth',
+  'dayPart',
+  'zone',
+] as const;
+
 /** Whether the two cannot both describe one moment. */
 export function clashes(a: When, b: When): boolean {
   if (namesOneDay(a) && namesOneDay(b)) return true;
   if (a.repeat && b.repeat && a.repeat.frequency !== b.repeat.frequency) return !a.weekdays && !b.weekdays;
+  const isSaidTwice = (['clocks', 'shift', 'end', 'length', 'leadMinutes'] as const).some(
+    (field) => field in a && field in b,
+  );
   return (
-    (Object.keys(b) as (keyof When)[]).some(
-      (field) =>
-        field in a && field !== 'repeat' && field !== 'isLoose' && String(a[field]) !== String(b[field]),
-    ) ||
-    Boolean(a.clocks && b.clocks) ||
-    Boolean(a.shift && b.shift)
+    isSaidTwice ||
+    SIMPLE_FIELDS.some((field) => field in a && field in b && String(a[field]) !== String(b[field]))
   );
 }
+
+/** Said apart from each other, two days are two dates even if they could be one. */
+export const competes = (a: When, b: When): boolean => clashes(a, b) || (hasDay(a) && hasDay(b));
 
 export function combine(a: When, b: When): When {
   const both = { ...a, ...b, isLoose: Boolean(a.isLoose && b.isLoose) };

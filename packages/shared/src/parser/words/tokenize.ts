@@ -44,6 +44,7 @@ function splitMarks(chunk: string): [open: string, text: string, close: string] 
 /** Cuts text into words that remember where they stood and what came between them. */
 export function tokenize(transcript: string, pauses: number[] = []): Token[] {
   const tokens: Token[] = [];
+  const isShouted = !/\p{Ll}/u.test(transcript) && /\p{Lu}{2} \p{Lu}+ \p{Lu}/u.test(transcript);
   const pausesLeft = [...pauses].sort((a, b) => b - a);
   for (const line of transcript.matchAll(LINE)) {
     const bullet = BULLET.exec(line[0])?.[0] ?? '';
@@ -65,7 +66,17 @@ export function tokenize(transcript: string, pauses: number[] = []): Token[] {
       }
       const word = wordOf(text);
       const end = start + text.length;
-      tokens.push({ word, text, open, close, start, end, gap, position: tokens.length, when: undefined });
+      tokens.push({
+        word,
+        text: isShouted ? text.toLowerCase() : text,
+        open,
+        close,
+        start,
+        end,
+        gap,
+        position: tokens.length,
+        when: undefined,
+      });
       // Only a dotted "p.m." leaves the end of the sentence in doubt.
       gap = gapAfter(close, /[ap]m$/.test(word) && !text.includes('.') ? '' : word);
     }
