@@ -1,5 +1,6 @@
 import { noTiming } from '@organizer/shared';
 import { device } from 'expo-notifications';
+import { storage } from '@/lib/storage';
 import { withDay, withEnd, withRepeat, withZone } from '@/lib/timing-edits';
 import { draftsLoaded, findDraft, putDraft, useDrafts, waitingDrafts } from '@/stores/drafts.store';
 import { merge, split, splittableWords } from '@/stores/drafts/card-edits';
@@ -9,7 +10,8 @@ import { reviewOf } from '@/stores/drafts/review';
 import { saveDraft } from '@/stores/drafts/save';
 import { useRecords } from '@/stores/records.store';
 import { reconcileReminders } from '@/stores/reminders/reconcile';
-import { signIn } from './support/app';
+import { endSession } from '@/stores/session.store';
+import { PROFILE, signIn } from './support/app';
 
 const NOW = Date.parse('2027-03-10T15:00:00-05:00');
 const draftOf = (text) => ({ ...emptyDraft(crypto.randomUUID(), null, NOW), text });
@@ -42,6 +44,18 @@ test('a draft that comes back after it was saved, as after a kill, saves nothing
   await saveDraft(draft.id);
   expect(tables()).toBe(saved);
   expect([saved.capture.size, saved.item.size, saved.entry.size]).toEqual([1, 1, 1]);
+});
+
+test('a damaged draft does not hide the others', async () => {
+  const draft = draftOf('Oil the gate');
+  await endSession();
+  await storage.set([
+    [`${PROFILE.id}/drafts/damaged`, '{"id":'],
+    [`${PROFILE.id}/drafts/${draft.id}`, JSON.stringify(draft)],
+  ]);
+  await signIn();
+  await draftsLoaded();
+  expect(Object.values(useDrafts.getState().drafts)).toEqual([draft]);
 });
 
 test('a list that is named twice is made once', async () => {

@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import { create } from 'zustand';
 import { takeTurns } from '@/lib/in-turn';
 import { hearOtherTabs, tellOtherTabs } from '@/lib/other-tabs';
 import { storage } from '@/lib/storage';
+import { parseStored } from '@/lib/stored-json';
 import { isBlank, type Draft } from './drafts/draft';
 import { say } from './notice.store';
 import { useRecords } from './records.store';
@@ -17,6 +19,9 @@ interface DraftsState {
 }
 
 export const useDrafts = create<DraftsState>(() => ({ userId: null, isLoaded: false, drafts: {} }));
+
+// Enough to tell a damaged value, which must not hide the other drafts.
+const draftSchema = z.custom<Draft>((draft) => typeof (draft as Partial<Draft> | null)?.text === 'string');
 
 const draftsPrefix = (userId: string | null): string => `${userId}/drafts/`;
 
@@ -48,7 +53,7 @@ async function readDrafts(): Promise<void> {
   const { userId, drafts: before } = useDrafts.getState();
   if (userId === null) return;
   const stored = await inTurn(async () =>
-    (await storage.getAll(draftsPrefix(userId))).map(([, json]) => JSON.parse(json) as Draft),
+    (await storage.getAll(draftsPrefix(userId))).flatMap(([, json]) => parseStored(draftSchema, json) ?? []),
   ).catch(() => Object.values(before));
   const now = useDrafts.getState();
   if (now.userId !== userId) return;
