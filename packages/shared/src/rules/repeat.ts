@@ -8,6 +8,8 @@ export type Occurrence = Timing & { at: string };
 
 /** An impossible rule, such as every 30 February, gives up after this much work. */
 const WORK_LIMITS = { maxIterations: 2000, maxCandidateEvaluations: 20_000 };
+/** Everyday rules have few dates to try in a period. Limiting those would turn off the library's quick arithmetic. */
+const EVERYDAY_PARTS = new Set(['FREQ', 'INTERVAL', 'BYDAY', 'BYMONTHDAY', 'BYMONTH', 'WKST', 'UNTIL']);
 const MOST_IN_A_RANGE = 200;
 const SHORTEST_MONTH_DAYS = 28;
 const END_OF_DATES = Date.UTC(9999, 0);
@@ -49,7 +51,12 @@ function compile(repeat: string, wallStart: number, zone: string): RRuleTemporal
     ...(parts.UNTIL && { UNTIL: wallUntil(parts.UNTIL, zone) }),
   });
   const text = rule.map((part) => part.join('=')).join(';');
-  return new RRuleTemporal({ rruleString: `DTSTART:${toStamp(wallStart)}\nRRULE:${text}`, ...WORK_LIMITS });
+  const isEveryday = Object.keys(parts).every((name) => EVERYDAY_PARTS.has(name));
+  return new RRuleTemporal({
+    rruleString: `DTSTART:${toStamp(wallStart)}\nRRULE:${text}`,
+    ...WORK_LIMITS,
+    ...(isEveryday && { maxCandidateEvaluations: undefined }),
+  });
 }
 
 function askRule(rule: RRuleTemporal, after: number, zone: string): number {
