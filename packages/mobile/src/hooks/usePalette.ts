@@ -1,8 +1,18 @@
-import { StyleSheet, useColorScheme } from 'react-native';
-import { PALETTES, type Palette } from '@/theme/palette';
+import { createContext, use } from 'react';
+import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { PALETTES, type ColorName, type Palette } from '@/theme/palette';
 
-export function useScheme(): keyof typeof PALETTES {
+type Scheme = keyof typeof PALETTES;
+
+/** The root listens to the system once and hands the scheme down, so that no text or icon has to listen. */
+export const SchemeContext = createContext<Scheme>('light');
+
+export function useSystemScheme(): Scheme {
   return useColorScheme() === 'dark' ? 'dark' : 'light';
+}
+
+export function useScheme(): Scheme {
+  return use(SchemeContext);
 }
 
 export function usePalette(): Palette {
@@ -21,3 +31,12 @@ export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
     return sheets[useScheme()];
   };
 }
+
+/** A style for each colour of text. */
+export const useInks = themedStyles(
+  (palette) =>
+    Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);

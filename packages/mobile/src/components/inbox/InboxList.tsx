@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { Inbox, InboxLine } from '@/hooks/queries/useInbox';
 import { size, space } from '@/theme/scale';
@@ -7,6 +7,10 @@ import { InboxLineView } from './InboxLineView';
 
 /** Keeps the last row clear of "Type instead" and a notice above it. */
 const FOOT_ROOM = 2 * size.row + space.md;
+/** Rows beyond the screen's edge are drawn within the tap that unfolds them, so they are kept few. */
+const DRAW_DISTANCE = 2 * size.row;
+/** A screenful at once: the list lays the page out again after every batch, and its own are of two rows. */
+const FIRST_DRAW = { initialDrawBatchSize: 16 };
 /** Time enough to answer the permission prompt. */
 const BANNER_FOLLOWS_MS = 20_000;
 
@@ -24,7 +28,7 @@ interface InboxListProps {
   lines: InboxLine[];
 }
 
-export function InboxList({ inbox, lines }: InboxListProps): ReactElement {
+export const InboxList = memo(function InboxList({ inbox, lines }: InboxListProps): ReactElement {
   const list = useRef<FlashListRef<InboxLine>>(null);
   const [revealed, setRevealed] = useState<{ ids: ReadonlySet<string>; at: number } | null>(null);
   const height = useRef(0);
@@ -57,12 +61,14 @@ export function InboxList({ inbox, lines }: InboxListProps): ReactElement {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <InboxLineView line={item} inbox={inbox} />}
+        drawDistance={DRAW_DISTANCE}
+        overrideProps={FIRST_DRAW}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: { flex: 1 },

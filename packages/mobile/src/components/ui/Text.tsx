@@ -1,9 +1,14 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { usePalette } from '@/hooks/usePalette';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
+import { useInks } from '@/hooks/usePalette';
 import { textStyle } from '@/lib/text-style';
 import type { ColorName } from '@/theme/palette';
-import { fontFamily, type TextVariant } from '@/theme/scale';
+import { fontFamily, typeScale, type TextVariant } from '@/theme/scale';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -20,12 +25,16 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const palette = usePalette();
-  const font = textStyle(variant, strong ? fontFamily.strong : fontFamily.regular);
-  return (
-    <NativeText
-      {...props}
-      style={[font, { color: palette[color] }, centered && { textAlign: 'center' }, style]}
-    />
-  );
+  const font = (strong ? strongFonts : regularFonts)[variant];
+  return <NativeText {...props} style={[font, useInks()[color], centered && styles.centered, style]} />;
 }
+
+/** Made once: a style written inline is worked out again each time that it is drawn. */
+function fontsOf(family: string): Record<string, TextStyle> {
+  const variants = Object.keys(typeScale) as TextVariant[];
+  return StyleSheet.create(Object.fromEntries(variants.map((each) => [each, textStyle(each, family)])));
+}
+
+const regularFonts = fontsOf(fontFamily.regular);
+const strongFonts = fontsOf(fontFamily.strong);
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

@@ -1,14 +1,12 @@
-import { type Item } from '@organizer/shared';
-import { useIsFocused } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { remember, useDeviceMemory } from '@/stores/device-memory.store';
 import { groupItems, type GroupName } from '@/stores/inbox/groups';
 import { forgetJustSaved, useJustSavedIds } from '@/stores/inbox/just-saved';
 import { inboxLines, type HeadedGroup, type InboxLine } from '@/stores/inbox/lines';
-import { useRecords } from '@/stores/records.store';
 import { useNow } from '../useNow';
 import { useHeldItems, type HeldItems } from './useHeldItems';
 import { useProfile } from './useProfile';
+import { useTablesInView } from './useTablesInView';
 
 export type { GroupName, HeadedGroup, InboxLine };
 
@@ -28,17 +26,8 @@ function setFolded(group: HeadedGroup, isFolded: boolean): void {
   if (isFolded) forgetJustSaved();
 }
 
-/** A screen that is out of sight keeps what it had, so that edits elsewhere do not pay for regrouping it. */
-function useItemsWhileFocused(): ReadonlyMap<string, Item> {
-  const items = useRecords(({ tables }) => tables.item);
-  const [seen, setSeen] = useState(items);
-  const isFocused = useIsFocused();
-  if (isFocused && seen !== items) setSeen(items);
-  return isFocused ? items : seen;
-}
-
 export function useInbox(): Inbox {
-  const items = useItemsWhileFocused();
+  const items = useTablesInView().item;
   const { id: userId, homeZone } = useProfile();
   const now = useNow();
   const { held, toggle } = useHeldItems();
@@ -46,11 +35,7 @@ export function useInbox(): Inbox {
   const justSaved = useJustSavedIds(({ ids }) => ids);
   const [expanded, setExpanded] = useState<GroupName[]>([]);
 
-  const groups = useMemo(() => {
-    const asHeld = (item: Item): Item => (item.deletedAt === null && held.get(item.id)) || item;
-    const shown = held.size === 0 ? items.values() : [...items.values()].map(asHeld);
-    return groupItems(shown, now, homeZone);
-  }, [items, held, now, homeZone]);
+  const groups = useMemo(() => groupItems(items.values(), now, homeZone, held), [items, held, now, homeZone]);
   const lines = useMemo(
     () => folded && inboxLines(groups, { folded, expanded, justSaved }),
     [groups, folded, expanded, justSaved],
@@ -62,5 +47,9 @@ export function useInbox(): Inbox {
   }, []);
 
   const hasThingsToDo = groups.today.length + groups.earlier.length + groups.undated.length > 0;
-  return { lines, justSaved, hasThingsToDo, now, held, toggle, setFolded, toggleExpanded };
+  // The same object while nothing changes, so that opening a screen over the Inbox does not redraw its list.
+  return useMemo(
+    () => ({ lines, justSaved, hasThingsToDo, now, held, toggle, setFolded, toggleExpanded }),
+    [lines, justSaved, hasThingsToDo, now, held, toggle, toggleExpanded],
+  );
 }

@@ -65,11 +65,17 @@ function place(item: Item, now: number, day: Day): Placed {
     : { item, group, order, until: Infinity };
 }
 
-/** Sorts every open item into its group, each in no order yet. */
-export function groupItems(items: Iterable<Item>, now: number, homeZone: string): Groups {
+/** Sorts every open item into its group, each in no order yet. One in `held` stands in for the stored one. */
+export function groupItems(
+  items: Iterable<Item>,
+  now: number,
+  homeZone: string,
+  held?: ReadonlyMap<string, Item>,
+): Groups {
   const groups: Groups = { today: [], earlier: [], upcoming: [], undated: [], notes: [] };
   const day = dayOf(toWall(now, homeZone).day, homeZone);
-  for (const item of items) {
+  for (const stored of items) {
+    const item = (stored.deletedAt === null && held?.get(stored.id)) || stored;
     if (!isOpen(item)) continue;
     let placed = day.places.get(item);
     if (!placed || placed.until <= now) day.places.set(item, (placed = place(item, now, day)));
