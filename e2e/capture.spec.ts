@@ -1,5 +1,5 @@
 import { card, textBox } from './support/capture';
-import { button, enterEmailAndCode } from './support/phone';
+import { button, enterEmailAndCode, storedText } from './support/phone';
 import { scriptSpeech } from './support/speech';
 import { expect, test } from './support/test';
 
@@ -151,6 +151,7 @@ test('words survive a call, a kill and an expired session, and keep the day they
   await button(page, 'Continue').click();
   await speech.say('pay the plumber tomorrow');
   await expect(liveCards(page)).toHaveCount(2);
+  await expect.poll(() => storedText(page)).toContain('plumber');
   await page.reload();
   await button(page, 'Review').click();
   await expect(card(page, 'Sign the trip form')).toContainText('Tue, Jan 5');

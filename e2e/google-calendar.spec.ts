@@ -3,7 +3,7 @@ import { addDaysTo, toWall } from '@organizer/shared';
 import { newItem } from './support/account';
 import { PHONE } from './support/browser';
 import { scriptGoogle, test } from './support/google';
-import { button } from './support/phone';
+import { button, storedText } from './support/phone';
 import { expect } from './support/test';
 
 // One worker, so that the server with Google's settings starts once.
@@ -51,7 +51,7 @@ test('acceptance check 9: a saved event appears in the connected calendar and sh
   await button(page, /^Dentist appointment 2–3/).click();
   await expect(shown(page, 'Synced · Google')).toBeVisible();
 
-  const stored = JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  const stored = await storedText(page);
   expect(stored).toContain('School fair');
   for (const token of google.tokens) expect(stored + server.log.join()).not.toContain(token);
 });

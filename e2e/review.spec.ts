@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { connectAccount, freshEmail, newEntry, newList } from './support/account';
 import { card, typeThought } from './support/capture';
-import { button } from './support/phone';
+import { button, storedText } from './support/phone';
 import { scriptSpeech } from './support/speech';
 import { expect, test } from './support/test';
 
@@ -127,6 +127,7 @@ test('every chip changes its card, and a changed transcript keeps those edits', 
   await button(page, /^Transcript/).click();
   const transcript = page.getByRole('textbox', { name: 'What you said' });
   await transcript.fill((await transcript.inputValue()).replace('dinosaurs', 'volcanoes'));
+  await expect.poll(() => storedText(page)).toContain('volcanoes');
   await page.reload();
   await expect(titles(page)).toHaveText(['Stain the shed', 'Call the vet', /Sam likes volcanoes/]);
 

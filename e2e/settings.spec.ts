@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { connectAccount, newItem, newList } from './support/account';
-import { button } from './support/phone';
+import { button, storedText } from './support/phone';
 import { expect, test } from './support/test';
 
 test('settings are checked, saved and exported, and signing out warns of unsent changes', async ({
@@ -59,7 +59,7 @@ test("deleting the account empties the device and takes its lists off the member
   const [page, anasPage] = await Promise.all([openInbox(), openInbox({ email: ana.email })]);
   await button(anasPage, 'Lists').click();
   await expect(button(anasPage, /^Camping/)).toBeVisible();
-  const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+  const stored = () => storedText(page);
   await expect.poll(stored).toContain('Gate code');
 
   await button(page, 'Settings').click();

@@ -33,3 +33,7 @@ export async function signIn(page: Page, server: Server, email = freshEmail()) {
 
 /** As the browser's own font-size setting at 200% would. */
 export const doubleTextSize = (page: Page) => page.addStyleTag({ content: 'html { font-size: 200% }' });
+
+/** All that the page has put in the browser's storage, as one text. */
+export const storedText = async (page: Page) =>
+  JSON.stringify(await page.context().storageState({ indexedDB: true }));

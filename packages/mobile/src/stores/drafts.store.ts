@@ -97,7 +97,11 @@ export function putDraft(draft: Draft): void {
   if (userId === null) return;
   useDrafts.setState({ drafts: { ...drafts, [draft.id]: draft } });
   const key = draftsPrefix(userId) + draft.id;
-  write(() => (isBlank(draft) ? storage.remove([key]) : storage.set([[key, JSON.stringify(draft)]])));
+  write(() => {
+    // On a slow disk the turns queue up, so each stores the newest words and not those of its own keystroke.
+    const newest = findDraft(draft.id) ?? draft;
+    return isBlank(newest) ? storage.remove([key]) : storage.set([[key, JSON.stringify(newest)]]);
+  });
 }
 
 /** Does nothing once the draft is saved or discarded, so late words cannot bring it back. */
