@@ -6,6 +6,8 @@ const NOTICE_MS = 5000;
 export interface Notice {
   message: string;
   undo?: () => unknown;
+  /** About what someone else did. */
+  isQuiet?: boolean;
 }
 
 export const useNoticeStore = create<{ notice: Notice | null }>(() => ({ notice: null }));
@@ -17,10 +19,18 @@ export function clearNotice(): void {
   useNoticeStore.setState({ notice: null });
 }
 
-/** Says what happened in one line, on screen and aloud, with Undo for five seconds when there is one. */
-export function say(message: string, undo?: () => unknown): void {
+function show(notice: Notice): void {
   clearTimeout(timer);
   timer = setTimeout(clearNotice, NOTICE_MS);
-  useNoticeStore.setState({ notice: { message, undo } });
-  announce(message);
+  useNoticeStore.setState({ notice });
+  announce(notice.message);
+}
+
+/** Says what happened in one line, on screen and aloud, with Undo for five seconds when there is one. */
+export function say(message: string, undo?: () => unknown): void {
+  show({ message, undo });
+}
+
+export function sayQuietly(message: string): void {
+  show({ message, isQuiet: true });
 }

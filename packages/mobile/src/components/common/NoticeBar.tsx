@@ -6,13 +6,20 @@ import { useNotice } from '@/hooks/useNotice';
 import { themedStyles } from '@/hooks/usePalette';
 import { radius, size, space } from '@/theme/scale';
 
-/** Floats over the content, so nothing moves when it comes or goes. */
+/** Floats over the content, so nothing moves when it comes or goes. Without an Undo it takes no taps. */
 export function NoticeBar(): ReactElement {
   const styles = useStyles();
   const { notice, undo } = useNotice();
   return (
-    <View role="status" aria-live="polite">
-      {notice && (
+    <View role="status" aria-live="polite" style={!notice?.undo && styles.untouchable}>
+      {notice?.isQuiet && (
+        <View style={styles.pill}>
+          <Text variant="detail" color="secondText" numberOfLines={2}>
+            {notice.message}
+          </Text>
+        </View>
+      )}
+      {notice && !notice.isQuiet && (
         <View style={styles.bar}>
           <Text variant="detail" color="background" numberOfLines={3} style={styles.message}>
             {notice.message}
@@ -31,6 +38,15 @@ export function NoticeBar(): ReactElement {
 }
 
 const useStyles = themedStyles((palette) => ({
+  untouchable: { pointerEvents: 'none' },
+  pill: {
+    alignSelf: 'flex-end',
+    maxWidth: '100%',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: palette.quietSurface,
+  },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import { entriesOf, isOpen } from '@/stores/lists/things';
 import { arrivalNotice } from '@/stores/lists/wording';
-import { say, useNoticeStore } from '@/stores/notice.store';
+import { sayQuietly, useNoticeStore } from '@/stores/notice.store';
 import { selectProfile, useRecords } from '@/stores/records.store';
 
 /** Says "Sam added eggs" while the list is in view, but never in place of an Undo that is still on offer. */
@@ -16,7 +16,7 @@ export function useListNews(listId: string): void {
         const list = records.tables.list.get(listId);
         if (!list || useNoticeStore.getState().notice?.undo) return;
         const news = arrivalNotice(unsaid.splice(0), list, selectProfile(records).id);
-        if (news) say(news);
+        if (news) sayQuietly(news);
       };
       const stops = [
         useNoticeStore.subscribe(tell),
