@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { TextProps, TextStyle } from 'react-native';
 import { typeScale, type TextVariant } from '@/theme/scale';
 
 // react-native-web takes CSS lengths, which React Native's types do not know.
@@ -12,4 +12,9 @@ export function textStyle(variant: TextVariant, fontFamily: string): TextStyle {
     lineHeight: rem(lineHeight),
     fontFamily: `${fontFamily}, system-ui, sans-serif`,
   };
+}
+
+export function growthLimit(variant: TextVariant, factor: number): TextProps {
+  const { fontSize } = typeScale[variant];
+  return { style: { fontSize: `min(${rem(fontSize)}, ${fontSize * factor}px)` as unknown as number } };
 }

@@ -3,12 +3,16 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/lib/navigation';
+import { growthLimit } from '@/lib/text-style';
 import { space } from '@/theme/scale';
 
 const EXITS = {
   back: { icon: 'chevron-back', label: 'Back' },
   close: { icon: 'close', label: 'Close' },
 } as const;
+
+// The title shares one line with the buttons, so the bar is the same height whatever comes and goes beside it.
+const TITLE_LIMIT = growthLimit('bar', 1.3);
 
 interface TopBarProps {
   title?: string;
@@ -25,7 +29,7 @@ export function TopBar({ title, exit = 'back', onExit = goBack, children }: TopB
       <IconButton {...EXITS[exit]} onPress={onExit} />
       <View style={styles.title}>
         {title !== undefined && (
-          <Text role="heading" variant="bar" strong numberOfLines={2}>
+          <Text role="heading" variant="bar" strong numberOfLines={1} {...TITLE_LIMIT}>
             {title}
           </Text>
         )}
