@@ -1,10 +1,11 @@
 import { addDaysTo, type AgendaDay, type AgendaEntry } from '@organizer/shared';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/common/Blank';
 import { GroupHeading } from '@/components/common/GroupHeading';
 import { ItemRow } from '@/components/common/ItemRow';
+import { LIST_DRAWING } from '@/components/common/list-drawing';
 import { RowContent } from '@/components/common/RowContent';
 import { CardRow } from '@/components/ui/CardRow';
 import { Text } from '@/components/ui/Text';
@@ -17,6 +18,9 @@ type Line = { key: string } & (
   | { type: 'heading'; title: string; isFree: boolean }
   | { type: 'entry'; entry: AgendaEntry; isFirst: boolean; isLast: boolean }
 );
+
+const keyOf = ({ key }: Line): string => key;
+const typeOf = ({ type }: Line): string => type;
 
 function linesOf(days: AgendaDay[], today: string): Line[] {
   const names = { [today]: 'Today', [addDaysTo(today, 1)]: 'Tomorrow' };
@@ -68,16 +72,19 @@ interface AgendaProps {
 export function Agenda({ firstDay, dayCount, today }: AgendaProps): ReactElement {
   const days = useAgenda(firstDay, dayCount);
   const lines = useMemo(() => linesOf(days, today), [days, today]);
+  const list = useRef<FlashListRef<Line>>(null);
+  useLayoutEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [firstDay, dayCount]);
   if (lines.length === days.length) {
     return <Blank title="Nothing planned" hint="Say something with a day or a time, and it shows up here." />;
   }
   return (
     <FlashList
-      key={`${firstDay} ${dayCount}`}
+      ref={list}
       data={lines}
       renderItem={renderLine}
-      keyExtractor={(line) => line.key}
-      getItemType={(line) => line.type}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      {...LIST_DRAWING}
       contentContainerStyle={styles.content}
     />
   );

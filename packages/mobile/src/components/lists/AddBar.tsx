@@ -13,7 +13,7 @@ import { Suggestions } from './Suggestions';
 
 /** The field and the mic at the foot of a list. */
 export function AddBar({ list }: { list: List }): ReactElement {
-  const { text, error, setText, add } = useEntryDraft(list);
+  const { text, error, setText, warmUp, add } = useEntryDraft(list);
   const spoken = useSpokenEntries(list);
   const input = useRef<TextInput>(null);
   // Suggestions go with the keyboard, not on blur: a tap on one of them blurs the field in a browser.
@@ -28,7 +28,6 @@ export function AddBar({ list }: { list: List }): ReactElement {
   };
   if (spoken.isListening) return <SpokenEntries list={list} spoken={spoken} />;
   const submitting = submitOnEnter(() => add(), text);
-  const label = `Add to ${list.name}`;
   return (
     <>
       {isTyping && <Suggestions listId={list.id} typed={text} onPick={(picked) => addAndCarryOn([picked])} />}
@@ -36,11 +35,14 @@ export function AddBar({ list }: { list: List }): ReactElement {
       <View style={styles.bar}>
         <Input
           ref={input}
-          label={label}
-          placeholder={label}
+          label={`Add to ${list.name}`}
+          placeholder="Add to list"
           value={text}
           onChangeText={setText}
-          onFocus={() => setTyping(true)}
+          onFocus={() => {
+            setTyping(true);
+            warmUp();
+          }}
           // A box of one line would turn the line ends of a pasted list into spaces.
           multiline
           textAlignVertical="center"

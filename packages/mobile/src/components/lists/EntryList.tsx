@@ -4,19 +4,17 @@ import { memo, useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Blank } from '@/components/common/Blank';
 import { GroupHeading } from '@/components/common/GroupHeading';
+import { LIST_DRAWING } from '@/components/common/list-drawing';
 import { linesOf, movableEntries, type Line } from '@/hooks/lists/lines';
 import type { ArrangedList } from '@/hooks/lists/useArrangement';
 import { useReveal } from '@/hooks/lists/useReveal';
 import { useRowDrag } from '@/hooks/lists/useRowDrag';
 import { size, space } from '@/theme/scale';
 import { BasketHeading, Finish } from './Basket';
-import { DragHandle, DragRail } from './DragRail';
+import { DragRail } from './DragRail';
 import { EntryRow } from './EntryRow';
 import { KINDS } from './kinds';
 import { PrivateItem } from './PrivateItem';
-
-// Rows only ever join at the end, so there is no scroll position to correct.
-const NO_CORRECTION = { disabled: true };
 
 const keyOf = ({ key }: Line): string => key;
 const typeOf = ({ type }: Line): string => type;
@@ -41,9 +39,15 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
       switch (line.type) {
         case 'entry':
           return (
-            <EntryRow line={line} list={list} isEditing={isEditing} onOptions={onOptions}>
-              {isEditing && line.drag && <DragHandle />}
-            </EntryRow>
+            <EntryRow
+              placed={line.placed}
+              isFirst={line.isFirst}
+              isLast={line.isLast}
+              drag={line.drag}
+              list={list}
+              isEditing={isEditing}
+              onOptions={onOptions}
+            />
           );
         case 'item':
           return <PrivateItem id={line.key} isFirst={line.isFirst} isLast={line.isLast} />;
@@ -74,7 +78,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
         renderItem={renderLine}
         keyExtractor={keyOf}
         getItemType={typeOf}
-        maintainVisibleContentPosition={NO_CORRECTION}
+        {...LIST_DRAWING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         contentContainerStyle={list.kind === 'grocery' ? styles.content : styles.contentWithoutHeadings}
@@ -82,7 +86,7 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
       {isEditing && movable.length > 0 && <DragRail card={movable} dragger={dragger} />}
       {lifted?.type === 'entry' && (
         <Animated.View aria-hidden style={[styles.lifted, { transform: [{ translateY: dragger.top }] }]}>
-          {renderLine({ item: { ...lifted, card: [lifted.placed], place: 0, drag: 'movable' } })}
+          {renderLine({ item: { ...lifted, isFirst: true, isLast: true, drag: 'movable' } })}
         </Animated.View>
       )}
     </View>

@@ -1,5 +1,5 @@
 import type { Entry, List, Member } from '@organizer/shared';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/sharing/Avatar';
 import { CardRow } from '@/components/ui/CardRow';
@@ -10,22 +10,20 @@ import { putBack, toggleEntry } from '@/hooks/mutations/entry-actions';
 import { useEntry } from '@/hooks/queries/useLists';
 import { useProfile } from '@/hooks/queries/useProfile';
 import { size, space } from '@/theme/scale';
+import { DragHandle } from './DragRail';
 import { EntryWords } from './EntryWords';
 
 const MARK_SIZE = 28;
 
-interface EntryRowProps {
-  line: EntryLine;
+interface EntryRowProps extends Pick<EntryLine, 'placed' | 'isFirst' | 'isLast' | 'drag'> {
   list: List;
   isEditing: boolean;
   onOptions: (entryId: string) => void;
-  /** A drag handle at the far end. */
-  children?: ReactNode;
 }
 
 /** One entry. Whatever happens to the entry, the row keeps its place and its height. */
-export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRowProps): ReactElement {
-  const { placed, card, place } = line;
+export const EntryRow = memo(function EntryRow(props: EntryRowProps): ReactElement {
+  const { placed, isFirst, isLast, drag, list, isEditing, onOptions } = props;
   const current = useEntry(placed.id);
   const entry = current ?? placed;
   const isRemoved = current?.deletedAt !== null;
@@ -65,11 +63,7 @@ export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRo
   };
   const mark = isRemoved ? 'remove' : entry.checked ? 'checkmark-circle' : 'ellipse-outline';
   return (
-    <CardRow
-      isFirst={place === 0}
-      isLast={place === card.length - 1}
-      style={[styles.card, line.drag === 'lifted' && styles.unseen]}
-    >
+    <CardRow isFirst={isFirst} isLast={isLast} style={[styles.card, drag === 'lifted' && styles.unseen]}>
       <Tap {...(isRemoved ? removed : isEditing ? editing : ticking)} style={styles.row}>
         <View style={styles.slot}>
           {isEditing && !isRemoved ? (
@@ -85,10 +79,10 @@ export function EntryRow({ line, list, isEditing, onOptions, children }: EntryRo
           {hasChanged && <View style={[StyleSheet.absoluteFill, styles.content]}>{content(entry, 1)}</View>}
         </View>
       </Tap>
-      {children}
+      {isEditing && drag && <DragHandle />}
     </CardRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row' },

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Blank } from '@/components/common/Blank';
+import { LIST_DRAWING } from '@/components/common/list-drawing';
 import { CardRow } from '@/components/ui/CardRow';
 import { Text } from '@/components/ui/Text';
 import { useProfile } from '@/hooks/queries/useProfile';
@@ -10,8 +11,6 @@ import { useSearch } from '@/hooks/queries/useSearch';
 import { useToday } from '@/hooks/useNow';
 import { space } from '@/theme/scale';
 import { HitRow } from './HitRow';
-
-const NO_CORRECTION = { disabled: true };
 
 export function Results({ query }: { query: SearchQuery }): ReactElement {
   const hits = useSearch(query);
@@ -35,7 +34,7 @@ export function Results({ query }: { query: SearchQuery }): ReactElement {
             <HitRow row={row} foundIn={foundIn} homeZone={homeZone} today={today} />
           </CardRow>
         )}
-        maintainVisibleContentPosition={NO_CORRECTION}
+        {...LIST_DRAWING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}

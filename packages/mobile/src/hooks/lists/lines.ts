@@ -14,9 +14,8 @@ export interface EntryLine {
   key: string;
   /** As it was when the row was placed; the row keeps the height that this gave it. */
   placed: Entry;
-  /** The entries of the row's card, and its place among them. */
-  card: Entry[];
-  place: number;
+  isFirst: boolean;
+  isLast: boolean;
   /** 'lifted' while it is being dragged. */
   drag?: 'movable' | 'lifted';
 }
@@ -32,16 +31,22 @@ export type Line =
 const heading = (title: string): Line => ({ type: 'heading', key: title, title });
 
 const cardLines = (card: Entry[]): EntryLine[] =>
-  card.map((placed, place) => ({ type: 'entry', key: placed.id, placed, card, place }));
+  card.map((placed, place) => ({
+    type: 'entry',
+    key: placed.id,
+    placed,
+    isFirst: place === 0,
+    isLast: place === card.length - 1,
+  }));
 
 /** The entries whose order is the user's to change; none on a list that goes by aisle. */
 export const movableEntries = ({ groups }: Arrangement): Entry[] =>
   groups.find(({ aisle }) => aisle === null)?.entries ?? [];
 
 function movableLines(card: Entry[], drag: Drag | null): EntryLine[] {
-  return cardLines(drag ? moved(card, drag.from, drag.to) : card).map((line) => ({
+  return cardLines(drag ? moved(card, drag.from, drag.to) : card).map((line, place) => ({
     ...line,
-    drag: line.place === drag?.to ? 'lifted' : 'movable',
+    drag: place === drag?.to ? 'lifted' : 'movable',
   }));
 }
 

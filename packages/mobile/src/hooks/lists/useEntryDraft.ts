@@ -1,5 +1,6 @@
 import type { List } from '@organizer/shared';
 import { useCallback, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { afterPaint } from '@/lib/after-paint';
 import { messageOf } from '@/lib/failure';
 import { storage } from '@/lib/storage';
 import { readEntries } from '@/stores/lists/read-entries';
@@ -16,6 +17,8 @@ export interface EntryDraft {
   text: string;
   error?: string;
   setText: (text: string) => void;
+  /** The parser's first reading is slow, so it is done on a sample while the keyboard rises. */
+  warmUp: () => void;
   /** Adds what the text holds, or else these entries in its place, and empties it. */
   add: (texts?: string[]) => void;
 }
@@ -46,7 +49,8 @@ export function useEntryDraft(list: List): EntryDraft {
       setDraft({ text: draft.text, error: messageOf(failure) });
     }
   }
-  return { ...draft, setText, add };
+  const warmUp = (): void => afterPaint(() => readEntries(list, '2 lemons, milk and bread'));
+  return { ...draft, setText, warmUp, add };
 }
 
 export function useSuggestions(listId: string, typed: string): string[] {
