@@ -129,6 +129,63 @@ test('no change by someone else moves a row, even far down a long list', async (
   await expect(checkbox(page, 'Widget no72')).toBeVisible();
 });
 
+test('a newcomer moves no row, and their news neither blocks a tick nor replaces an Undo', async ({
+  server,
+  account,
+  openInbox,
+}) => {
+  const name = 'Saturday market and bakery';
+  const listId = await seedList(
+    account,
+    name,
+    Array.from({ length: 20 }, (_, n) => `Widget no${n}`),
+  );
+  const page = await openInbox({ now: new Date().toISOString() });
+  await openList(page, name);
+  await checkbox(page, 'Widget no1').waitFor();
+  const { y: top } = await checkbox(page, 'Widget no1').boundingBox();
+  const sam = await joinAsSam(server, account, listId);
+  await expect(page.getByRole('img', { name: /^Members/ })).toBeVisible();
+  expect((await checkbox(page, 'Widget no1').boundingBox()).y).toBe(top);
+
+  await sam.write([newEntry(listId, 'Eggs')]);
+  const news = await notice(page).getByText('Sam added eggs').boundingBox();
+  await page.touchscreen.tap(news.x + news.width / 2, news.y + news.height / 2);
+  await expect(page.getByText('20 left', { exact: true })).toBeVisible();
+
+  await type(page, 'rice');
+  await sam.write([newEntry(listId, 'Tea')]);
+  await expect(page.getByText('22 left', { exact: true })).toBeVisible();
+  await button(page, 'Undo').tap();
+  await expect(notice(page)).toHaveText('Sam added tea');
+});
+
+test('ticked rows fold into the basket after 15 minutes away, and not before', async ({
+  account,
+  openInbox,
+}) => {
+  await seedList(account, 'Groceries', ['Flour', 'Sugar']);
+  const page = await openInbox({ now: new Date().toISOString() });
+  await openList(page, 'Groceries');
+  const setVisibility = (value: string) =>
+    page.evaluate((value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  const pocketFor = async (time: string) => {
+    await setVisibility('hidden');
+    await page.clock.fastForward(time);
+    await setVisibility('visible');
+  };
+  await checkbox(page, 'Flour').tap();
+  await pocketFor('14:00');
+  await pocketFor('14:00');
+  await expectRows(page, ['Flour', 'Sugar']);
+  await pocketFor('15:00');
+  await expectRows(page, ['Sugar']);
+  await expect(button(page, /^In the basket\s+1$/)).toBeVisible();
+});
+
 test('a row brushed by accident is still there two minutes later, and a swipe never ticks', async ({
   account,
   openInbox,
@@ -286,8 +343,16 @@ test('lists are renamed, chosen for speech, and deleted with undo', async ({
   await expect(button(page, 'Bulk, 1 left, Spoken groceries go here')).toBeVisible();
 });
 
-test('a list is accessible, and fits 320 points at 200% text', async ({ account, openInbox }) => {
-  await seedList(account, 'Groceries', ['2 liters of milk', 'Worcestershiresauce for the barbecue']);
+test('a shared list is accessible, and fits 320 points at 200% text', async ({
+  server,
+  account,
+  openInbox,
+}) => {
+  const listId = await seedList(account, 'Groceries', [
+    '2 liters of milk',
+    'Worcestershiresauce for the barbecue',
+  ]);
+  await joinAsSam(server, account, listId);
   const page = await openInbox({ colorScheme: 'dark', viewport: { width: 320, height: 640 } });
   await doubleTextSize(page);
   await openList(page, 'Groceries');
@@ -296,6 +361,13 @@ test('a list is accessible, and fits 320 points at 200% text', async ({ account,
   await expect(button(page, 'Tidy up')).toBeInViewport({ ratio: 1 });
   expect(await rowTops(page)).toEqual(before);
   await expect(button(page, 'Add by voice')).toBeInViewport({ ratio: 1 });
+  for (const part of [page.getByRole('heading', { name: 'Groceries' }), page.getByRole('textbox')]) {
+    const overflow = await part.evaluate((box) => [
+      box.scrollWidth - box.clientWidth,
+      box.scrollHeight - box.clientHeight,
+    ]);
+    expect(overflow).toEqual([0, 0]);
+  }
   const words = checkbox(page, 'Worcestershiresauce for the barbecue').getByText(/^Worcester/);
   expect(await words.evaluate((text) => text.getBoundingClientRect().left + text.scrollWidth)).toBeLessThan(
     320,
