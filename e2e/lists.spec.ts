@@ -2,7 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { connectAccount, newEntry } from './support/account';
 import { checkbox, openList, rowTops, seedList } from './support/lists';
-import { button, doubleTextSize } from './support/phone';
+import { button, doubleTextSize, storedText } from './support/phone';
 import { scriptSpeech } from './support/speech';
 import { expect, test } from './support/test';
 
@@ -251,6 +251,7 @@ test('typing, pasting and speaking fill a new list without doubles, and it remem
   await checkbox(page, 'Tofu').click();
   await listOption(page, 'Clear ticked');
   await field.fill('to');
+  await expect.poll(() => storedText(page)).toContain('"to"');
   await page.reload();
   await expect(field).toHaveValue('to');
   await field.click();

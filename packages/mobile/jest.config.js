@@ -1,5 +1,7 @@
 module.exports = {
   testTimeout: 60_000,
+  // The default would leave one of two cores idle.
+  maxWorkers: '100%',
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/__tests__/**/*.test.{ts,tsx}'],
