@@ -37,7 +37,8 @@ function stutterLength(tokens: Token[], at: number): number {
     const again = tokens[at + length];
     if (!again || again.gap >= Gap.Stop) break;
     if (again.word !== first || isNumber(first) || (length === 1 && !isFunctionWord(first))) continue;
-    if (first === 'and' && length > 1) continue;
+    // "Half and half and grapes" repeats nothing.
+    if (length > 1 && (first === 'and' || tokens[at + length - 1]?.word === 'and')) continue;
     if (length === 1 && /^(on|in|up|off|it|that|her|you)$/.test(first)) continue;
     if (tokens.slice(at, at + length).every(({ word }, step) => word === tokens[at + length + step]?.word))
       return length;

@@ -10,4 +10,5 @@ band aids, bandages, plasters, elastoplast, compeed, gauze, medical tape, surgic
 * cream: antiseptic, antibiotic, hydrocortisone, cortisone, antifungal, anti itch, itch, eczema, hemorrhoid, cold sore, burn, bite, arnica, athletes foot
 * test: pregnancy, covid, ovulation
 gummy vitamins
+* gummies: melatonin, fiber, multivitamin, elderberry, sleep
 `;

@@ -1,6 +1,6 @@
 export const OTHER_GOODS = `
-heads: watch, table, maker, machine, cooker, grinder, press, pan, tray, dish, bowl, mug, plate, knife, board, rack, holder, dispenser, opener, peeler, grater, slicer, spinner, frother, stand, case, charger, cable, costume, book, cookbook, recipe, tree, plant, shop, store, voucher, coupon, card, subscription, money, hat, shirt, dress, pants, shoes, boots, suit, jacket, coat, top, toy, set, change, order, delivery, class, paint, lamp, chair, mat, stain, smell
-tickets, gift, present, gift card, stamps, parcel, package, mail, post, laundry, dry cleaning, dry cleaner, washing, keys, car, bike, gas, petrol, diesel, fuel, cash, insurance, passport, visa, license, licence, haircut, appointment, prescription, quote, refund, job, sleep, exercise, help, directions, homework, photos, newspaper, magazine, stock market, shares
+heads: watch, table, maker, machine, cooker, grinder, press, pan, tray, dish, bowl, mug, plate, knife, board, rack, holder, dispenser, opener, peeler, grater, slicer, spinner, frother, stand, case, charger, cable, costume, book, cookbook, recipe, tree, plant, shop, store, voucher, coupon, card, subscription, money, hat, shirt, dress, pants, shoes, boots, suit, jacket, coat, top, toy, set, change, order, delivery, class, paint, lamp, chair, mat, stain, smell, shares
+tickets, gift, present, gift card, stamps, parcel, package, mail, post, laundry, dry cleaning, dry cleaner, washing, keys, car, bike, gas, petrol, diesel, fuel, cash, insurance, passport, visa, license, licence, haircut, appointment, prescription, quote, refund, job, sleep, exercise, help, directions, homework, photos, newspaper, magazine, stock market
 children, son, daughter, mom, mum, dad, mother, father, grandma, grandpa, granny, grandad, nana, wife, husband, sister, brother, friend, guests, boys, girls, mom and dad, mum and dad, nanny, plumber, doctor, dentist, teacher
 socks, shorts, jeans, trousers, skirt, sweater, jumper, hoodie, cardigan, blouse, t shirt, underwear, bra, tights, leggings, pajamas, pyjamas, scarf, gloves, mittens, belt, tie, cap, sneakers, trainers, sandals, slippers, wellies, flip flops, swimsuit, goggles, glasses, sunglasses, umbrella, backpack, wallet, purse, handbag, suitcase, necklace, earrings, uniform, clothes, dressing gown, pea coat, sun hat, shoulder pads, knee pads, shin pads, cuff links, pork pie hat, pencil skirt, crop top, leg warmers, pumps, mules
 phone, laptop, computer, tv, camera, headphones, speaker, keyboard, printer, ink, mouse, monitor, ipad, iphone, airpods, adapter, torch, head torch, flashlight, kettle, toaster, blender, fridge, freezer, vacuum, vacuum cleaner, pipe cleaner, steam cleaner, raspberry pi, apple pencil, apple tv, apple music, android tablet, samsung tablet, graphics tablet, drawing tablet, mouse pad, note pad, computer chips, poker chips, wood chips, micro chip, usb stick, memory stick
@@ -8,4 +8,8 @@ sofa, couch, desk, bed, mattress, pillow, blanket, duvet, towels, beach towels, 
 flowers, bouquet, tulips, daffodils, game, sound bar, monkey bars, concrete mix, potting mix, french horn
 bloomers, scrubs, elbow pads, string bass, ocean liner, parallel bars, stand mixer, hand mixer, wing tips
 printer toner, pizza oven
+* glue: wood, super, craft, fabric, hot
+* screws: deck, wood, drywall, machine
+* tape: painters, masking, electrical, measuring, gaffer
+wood filler, wood stain, drill bits, paint brushes, paint roller, wall plugs, zip ties, cable ties, extension cord
 `;

@@ -1,7 +1,8 @@
 import { isGroceryThing } from '../../groceries/aisle';
 import { endsWithGrocery, startsWithGrocery } from '../thoughts/groceries';
+import { TURN } from '../vocabulary/chatter';
 import { NAME_STARTERS } from '../vocabulary/events';
-import { HAVING, REMINDER } from '../vocabulary/lead-ins';
+import { ARRANGING, HAVING, REMINDER } from '../vocabulary/lead-ins';
 import { CONTACT_VERBS, PLAIN_VERBS } from '../vocabulary/verbs';
 import {
   CONTRACTIONS,
@@ -12,7 +13,7 @@ import {
   SUBJECT_PRONOUNS,
   SUBORDINATORS,
 } from '../vocabulary/word-classes';
-import { competes, isDate } from '../when/when';
+import { competes, hasDay, isDate } from '../when/when';
 import { phrase } from '../words/phrase';
 import { Gap, WHEN, wordSet } from '../words/token';
 import { isDangling, isFinite, isFunctionWord, isModifier, isPossessive, isVerb } from '../words/word-kind';
@@ -95,7 +96,10 @@ function continuesAction({ words, clause, at, before, joint }: Place): boolean {
 
 function startsNewAction(place: Place): boolean {
   const { words, clause, at, joint, before } = place;
-  const [verb, next] = [words.word(at), words.gap(at + 1) > Gap.Hesitation ? '' : words.word(at + 1)];
+  const [verb, next] = [
+    words.word(at),
+    words.gap(at + 1) > Gap.Hesitation || words.has(TURN, at + 1) ? '' : words.word(at + 1),
+  ];
   const isLinked = joint.sign >= Sign.Link;
   if (
     (!isVerb(verb) && (!isLinked || clause.kind !== 'action')) ||
@@ -157,6 +161,16 @@ function startsNewAction(place: Place): boolean {
 
 function startsNewOccasion({ words, clause, at, joint, before }: Place): boolean {
   if (clause.kind === 'name' && !clause.when) return false;
+  const nameStart = words.skip(ARRANGING, clause.bodyStart);
+  // "Book a wine tasting session" names one occasion.
+  if (
+    /^an?$/.test(words.word(nameStart - 1)) &&
+    at - nameStart <= 2 &&
+    joint.sign === Sign.None &&
+    !clause.when &&
+    !/^(appointment|table|flight|haircut|reservation)$/.test(before)
+  )
+    return false;
   const isLinked = joint.sign > Sign.None || before === WHEN;
   const isAfterThings = clause.kind === 'things';
   if (!opensOccasion(words, at, isLinked || isAfterThings ? 3 : 0)) return false;
@@ -169,7 +183,13 @@ function startsNewOccasion({ words, clause, at, joint, before }: Place): boolean
         (!startsWithGrocery(words, at) &&
           (isLinked || endsWithGrocery(words.tokens.slice(Math.max(0, at - 3), at)) > 0)))
     );
-  if (isLinked) return before !== WHEN || joint.sign >= Sign.Link || competes(clause.when ?? {}, date);
+  if (isLinked)
+    return (
+      before !== WHEN ||
+      joint.sign >= Sign.Link ||
+      competes(clause.when ?? {}, date) ||
+      (clause.kind === 'action' && hasDay(date))
+    );
   const isInsideName =
     isModifier(before) || NAME_STARTERS.has(before) || PARTICLES.has(before) || clause.contentWords < 2;
   const isSecondDate = clause.when !== undefined && competes(clause.when, date);
@@ -262,6 +282,7 @@ function startsWithDate(place: Place): boolean {
     return isSecondDate && isLinked && !isFunctionWord(words.word(at));
   }
   if (isLinked || isSecondDate) return true;
+  if (/^(by|before) /i.test(words.tokens[place.at]?.text ?? '')) return false;
   const ownDate = dateAhead(words, at);
   if (ownDate && competes(date, ownDate)) return false;
   const isWant = clause.kind === 'things' && !/^(buy|get|grab|up)$/.test(words.word(clause.bodyStart - 1));

@@ -35,6 +35,8 @@ export const CONDITION = phrase(
   '(if (!not|so)|when|whenever|once|before|after|while|next time|as soon as) (!that) | on (the|my) way',
 );
 const IS_IT_LISTED = phrase('(do|did) (i|we) | is | are | if | (check|see) (to see)? (if|whether)');
+/** "The oil change is on Tuesday" only starts like a grocery. */
+const NAMED_SUBJECT = phrase('(the|my|our) _{2,3} (is|are|was|starts|expires)');
 const EMBEDS_A_CLAUSE = wordSet(
   'that because if when whenever where whether while which who what why how unless',
 );
@@ -73,7 +75,9 @@ export function openClause(words: Words, start: number, lists: ListRef[], isInLi
     !isAction &&
     (isInList ||
       heading !== undefined ||
-      (startsWithGrocery(words, bodyStart) && !opensOccasion(words, bodyStart, 0)));
+      (startsWithGrocery(words, bodyStart) &&
+        !opensOccasion(words, bodyStart, 1) &&
+        !words.has(NAMED_SUBJECT, bodyStart)));
   return {
     start,
     bodyStart: isShopping ? shopping.end : bodyStart,
@@ -98,7 +102,7 @@ export function extend(clause: OpenClause, words: Words, at: number): void {
   const isTensed =
     isFinite(word) ||
     (clause.contentWords > 1 && isPastTense(word)) ||
-    SUBJECT_PRONOUNS.has(words.word(at - 1));
+    (at > clause.start && SUBJECT_PRONOUNS.has(words.word(at - 1)));
   if (
     isTensed &&
     at > clause.bodyStart - 1 &&

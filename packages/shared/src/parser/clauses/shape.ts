@@ -1,3 +1,4 @@
+import { ERRAND_PLACE } from '../vocabulary/destinations';
 import { OCCASIONS } from '../vocabulary/events';
 import { NOUN_VERBS, PLAIN_VERBS } from '../vocabulary/verbs';
 import {
@@ -20,6 +21,7 @@ const LONGEST_SUBJECT = 9;
 /** Whether the words here name something ("oil change is due", "book club") although the first could be a verb. */
 function startsName(words: Words, at: number): boolean {
   const isNounToo = NOUN_VERBS.has(words.word(at));
+  if (isNounToo && words.skip(ERRAND_PLACE, at) > at + 1) return true;
   const isPersonNext = /^(call|text|ring|message|ping)$/.test(words.word(at));
   if (isNounToo && !isPersonNext && COMPOUND_ENDS.has(words.word(at + 1))) return true;
   for (let index = at + 1; index <= at + LONGEST_NAME && words.gap(index) === Gap.None; index++) {

@@ -12,17 +12,24 @@ const REARRANGED = phrase(
   'moved|rescheduled|pushed|changed|booked|scheduled|postponed|planned|set|switched|invited|confirmed|due|supposed|(said|told _) to',
 );
 
+const HAS_GOT = phrase("(have|has|/.+'(ve|s)/) (also|still)? got");
+const GOT_THERE = phrase('got (to|back|home|out|through|in|into|off|/.+ed/)');
+
 /** Whether the nearest verb puts the date behind us: "Tunde had a temperature on Monday". */
-function tellsOfThePast(words: Words, at: number, when: When): boolean {
+function tellsOfThePast(words: Words, at: number, when: When, isOccasion: boolean): boolean {
   const isSurelyAhead = (when.daysAhead ?? when.weeksAhead ?? when.monthsAhead ?? 0) > 0;
   if (isSurelyAhead || words.find(REARRANGED)) return false;
   const isTensed = ({ word }: Token, index: number): boolean =>
-    isFinite(word) ||
-    (isPastTense(word) &&
-      !isFinite(words.word(index - 1)) &&
-      !/^(the|a|an|my|be|get)$/.test(words.word(index - 1)));
+    !/^(be|get)$/.test(words.word(index - 1)) &&
+    (isFinite(word) ||
+      (isPastTense(word) &&
+        !isFinite(words.word(index - 1)) &&
+        !/^(the|a|an|my)$/.test(words.word(index - 1))));
   const verb = words.tokens.slice(0, at).findLast(isTensed) ?? words.tokens.find(isTensed);
-  return verb !== undefined && isPastTense(verb.word);
+  // "I've got a lesson" and "I got a dentist appointment" speak of having one.
+  const isHaving =
+    verb?.word === 'got' && (words.find(HAS_GOT) !== undefined || (isOccasion && !words.find(GOT_THERE)));
+  return verb !== undefined && isPastTense(verb.word) && !isHaving;
 }
 
 /** The date of a thought, and the words that said it. Date words that do not fit it stay in the title. */
@@ -33,7 +40,8 @@ export function pickDate(
 ): { when?: When; used: Token[] } {
   const isRemark = shape === 'statement' && intent === undefined && !words.has(PLANNING);
   const candidates = words.tokens.filter(
-    ({ when }, index) => when && !when.isPast && !(isRemark && tellsOfThePast(words, index, when)),
+    ({ when }, index) =>
+      when && !when.isPast && !(isRemark && tellsOfThePast(words, index, when, isOccasion)),
   );
   const rank = ({ when = {} }: Token): number => (isDate(when) ? Number(Boolean(when.isLoose)) : 2);
   let when: When | undefined;

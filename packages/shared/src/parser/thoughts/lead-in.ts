@@ -6,7 +6,7 @@ import type { Intent } from './thought';
 
 const IDLE = phrase(`
   if (not|so|i don't|it isn't|it's not|they aren't|they're not) (there|on there)? (=please|add|put|can|could|then) |
-  (also|really|definitely|probably|then|later|maybe|sometime) (=i|we|remind|add|put|list|include|set|buy|get|grab|need|don't|call|pick) | did i (already)? (say|mention) | i (just)? remembered (that)? (=i|we)`);
+  (also|really|definitely|probably|then|later|maybe|sometime) (=i|we|remind|add|put|list|include|set|buy|get|grab|need|don't|call|pick) | no (=(i|we) (need|have|should|must)) | did i (already)? (say|mention) | i (just)? remembered (that)? (=i|we)`);
 
 /** Tried in this order, again and again, since lead-ins pile up: "can you please remind me that I need to". */
 const LEAD_INS: [Phrase, Intent?][] = [

@@ -8,7 +8,7 @@ import { Gap } from '../words/token';
 import type { Words } from '../words/words';
 import type { ListRef, Place } from './destination';
 import { groceriesIn, isIdiom, isNewToUs, shoppingAt } from './groceries';
-import { splitThings } from './things';
+import { splitChores, splitThings } from './things';
 import type { Thought } from './thought';
 
 /** The lists that a transcript can speak of. */
@@ -82,6 +82,8 @@ function thingsInList(
     (list.kind === 'errand' || /^(the|my|our|up|off|out|a|an)$/.test(object.word(1))) &&
     object.gap(1) === Gap.None;
   const isLine = isOneLine && !isBought;
+  if (isAction && !isLine && list.kind === 'errand')
+    return { things: splitChores(object.tokens), detail: thought.detail };
   return isRemark || isAction || isLine
     ? { things: [object.tokens], detail: thought.detail }
     : split(object, list, thought);

@@ -131,7 +131,7 @@ function shapeOf(core: Words): Thought['shape'] {
     ({ word }, index) =>
       isFinite(word) ||
       (isPastTense(word) &&
-        index < core.length - 1 &&
+        core.gap(index + 1) < Gap.Comma &&
         /^(the|a|my|me|us|at|to|about|on|in|so|his|her)$/.test(core.word(index + 1))),
   );
   return isTensed || startsStatement(core) || core.has(MUSING) ? 'statement' : 'name';

@@ -7,19 +7,21 @@ import { markDates } from '../when/mark-dates';
 import { combine, correct, isDate, type When } from '../when/when';
 import { isNumber } from '../words/numbers';
 import { phrase } from '../words/phrase';
-import type { Token } from '../words/token';
+import { Gap, type Token } from '../words/token';
+import { isPastTense } from '../words/word-kind';
 import type { Words } from '../words/words';
 import { findMention, keysOf, type Mention } from './mentions';
 import { splitThings } from './things';
 import type { Thought } from './thought';
 
 const AFTERTHOUGHT = phrase(
-  "(i|we|he|she|they|it)? (already) _* $ | (i|we|i've|we've|it's|he|she|they|there's|because) _* $ | (off|from) (the|my)? _? list _* $ | after all $",
+  "(i|we|he|she|they|it)? (already) _* $ | (i|we|i've|we've|it's|he|she|they|there's|because) _* $ | (off|from) (the|my)? _? list _* $ | after all $ | _{1,2} (has|is)? (already)? (done|did|doing|got|sorted|handled|handling) (it|that|them) _* $",
 );
 const CONTRAST = phrase('(not|instead of|rather than) _+ $ | instead $');
 const BEFORE_NEW_VALUE = phrase(
   "(is|are|it's|that's|was|should be|will be|starts|to|for|at|on|be|actually|really|now|moved|got|has|been|changed|back|pushed|due|until)+ $",
 );
+const TIME_RESTATED = phrase('(the|my|that) _{1,3} is <when>+ $');
 const IT = phrase("(it|that|this|it's|that's|them|those)? (one)? $");
 
 function remove(thoughts: Thought[], { thought, thing }: Mention): void {
@@ -28,11 +30,21 @@ function remove(thoughts: Thought[], { thought, thing }: Mention): void {
 }
 
 /** "Scratch that". */
-function takeBack(thoughts: Thought[], { words }: Clause): Words | undefined {
+function takeBack(thoughts: Thought[], { words, joint }: Clause): Words | undefined {
   const end = words.skip(TAKE_BACK);
   const thought = thoughts.at(-1);
   if (end === 0 || !thought) return undefined;
-  remove(thoughts, { thought, thing: thought.things?.at(-1) });
+  // A sentence of its own takes back the whole sentence before it.
+  const isWhole =
+    joint.gap >= Gap.Stop &&
+    joint.start === joint.end &&
+    end === words.length &&
+    words.word(end - 1) === 'that';
+  remove(thoughts, { thought, thing: isWhole ? undefined : thought.things?.at(-1) });
+  // "I found the card, never mind" takes back the job that this settles.
+  const isNews = !thought.intent && thought.words.slice(0, 3).some(({ word }) => isPastTense(word));
+  const settled = isNews ? findMention(thoughts, thought.words) : undefined;
+  if (settled) remove(thoughts, settled);
   const rest = words.slice(end);
   return rest.has(AFTERTHOUGHT) && !/need|have to|should/.test(textOf(rest.tokens))
     ? words.slice(0, 0)
@@ -114,11 +126,19 @@ function changeThing(thoughts: Thought[], words: Words): boolean {
   );
 }
 
+/** "The bank meeting is at 10", when that meeting was given a time before. */
+function restatesTime(thoughts: Thought[], words: Words): boolean {
+  if (!words.has(TIME_RESTATED)) return false;
+  const earlier = findMention(thoughts, words.tokens)?.thought;
+  const known = keysOf(earlier?.words ?? []);
+  return earlier?.shape === 'name' && keysOf(words.tokens).every((key) => known.includes(key));
+}
+
 /** "Actually make the dentist 3", "oh wait, the vet is on Friday", "no, Friday". */
 function change(thoughts: Thought[], { words: all, joint }: Clause): Words | undefined {
   const verbEnd = all.skip(CHANGE);
   const isPlainChange = /^(make|move|change|push|switch|shift|bump|reschedule)$/.test(all.word(verbEnd - 1));
-  if (!joint.isSecondThought && !isPlainChange) return undefined;
+  if (!joint.isSecondThought && !isPlainChange && !restatesTime(thoughts, all)) return undefined;
   const words = all.slice(verbEnd, all.find(CONTRAST)?.start || undefined);
   const done = all.slice(0, 0);
   const date = newDate(words);

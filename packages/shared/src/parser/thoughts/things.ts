@@ -99,7 +99,9 @@ export function splitChores(tokens: Token[]): Token[][] {
     const isOwnChore =
       !last ||
       (last.length > 1
-        ? isAction(rest) || (!isAction(last) && !last.some(({ word }) => PREPOSITIONS.has(word)))
+        ? (isAction(rest) && !/^(it|them)$/.test(rest[1]?.word ?? '')) ||
+          (new Words(rest).skip(ERRAND_PLACE) === rest.length && name[0]?.word !== 'and') ||
+          (!isAction(last) && !last.some(({ word }) => PREPOSITIONS.has(word)))
         : rest.length <= 2 || !startsAction(new Words(last)));
     if (last && (!isOwnChore || rest.length === 0)) last.push(...name);
     else chores.push(rest);

@@ -1,7 +1,7 @@
 import { phrase } from '../words/phrase';
 import { wordSet } from '../words/token';
 
-export const FILLER = /^(u+[hm]+|e+r+m+|e+h+m*|a+h+|h+m+|m{2,}|mhm|ugh+|argh+)$/;
+export const FILLER = /^(u+[hm]+|e+r+m+|e+h+m*|eish|aiy[ao]h?|oof|a+h+|h+m+|m{2,}|mhm|ugh+|argh+)$/;
 
 /** Fillers that are also real words, so they go only between commas or beside another filler. */
 export const SET_OFF_FILLER = phrase(
@@ -13,8 +13,8 @@ export const ASIDE = phrase(`
   (what|anything) else (is there | was there | was it | do (i|we) need (to do)? | did i (forget|miss))? |
   (let me|let's|lemme) (think|see) (!if|about|whether|what (!else)|how|the|a|my) | (hold|hang) on (a (sec|second|minute))? (!to) |
   (one|1) (more|last|other) thing (is that?)? | (another|last|next|the other) thing (is that?)? (!i|we) |
-  (a few|a couple of?|couple of?) (more|quick)? things (=$|i|we|first|so|okay) |
-  (i think|i guess)? that's (about|pretty much|basically)? (it|all|everything) (for (now|<when>))? (i think|i guess|i (need|have|got) $)? (!i can|about|that|she|he|they|we have) |
+  (a? few|a couple of?|couple of?) (more|quick)? things (=$|i|we|first|so|okay) |
+  (i think|i guess|grand|cool|right)? that's (about|pretty much|basically)? (it|all|everything|the lot|me done) (for (now|<when>))? (i think|i guess|i (need|have|got) $)? (!i can|about|that|she|he|they|we have) |
   (i think|i guess)? that (is|was|should be) (it|all|everything) (for now)? (=$|thanks|thank|okay|bye) |
   before i forget | while (i remember|i'm at it|you're at it|i think of it) | by the way | btw | anyway[s] | anyhow |
   (i)? (almost|nearly) forgot (!to|my|the|about) | brain dump | here (goes|we go) | where was i | what was (it|i saying|the other thing) |
@@ -33,7 +33,7 @@ export const LINK = phrase('and | but | so | as well as');
 export const WARM_UP = phrase(`
   right | well | now | yes | no | like | seriously | honestly | basically | first (of all|thing|off|up)? | firstly | second | third |
   next (up)? | done | cool | great | good | bye | thanks | thank you | god | man | you know | i mean | i guess | i don't know | quickly |
-  (a few|a couple of?|couple of?|two|three) things | good morning | wait | hey | hi | hello`);
+  (a? few|a couple of?|couple of?|two|three) things | good morning | sure | listen | look | ja | em | bueno | pues | vale | arre | y'all | guys | dude | mate | grand | lovely | perfect | sweet (as)? | shame | wait | hey | hi | hello`);
 
 /** Says that what follows puts right something said before. */
 export const SECOND_THOUGHT = phrase(`
@@ -42,7 +42,7 @@ export const SECOND_THOUGHT = phrase(`
 
 /** Cues for a slip that is put right on the spot: "Marcus, no sorry, Marcia". */
 export const REPAIR_CUE_SOURCE = `
-  (oh|or)? (no+ (wait|sorry|actually|i mean|i meant|make (that|it))+ | (wait|sorry|actually) (no+|sorry|i mean|i meant) (wait|sorry|i mean|make (that|it))* |
+  (oh|or)? ((hang|hold) on no+ | no+ (wait|(hang|hold) on|sorry|actually|i mean|i meant|make (that|it))+ | (wait|sorry|actually) (no+|sorry|i mean|i meant) (wait|sorry|i mean|make (that|it))* |
   i (mean|meant) | or rather | correction | oops)`;
 export const REPAIR_CUE = phrase(REPAIR_CUE_SOURCE);
 
@@ -55,7 +55,8 @@ export const FAINT_REPAIR_CUE = phrase(
 export const IDLE_REMARK = phrase(`
   (i (think|guess|forget|forgot|know|don't know|don't remember|can't remember) | (that|this) (is|was) (it|all) | (that's|that is) (right|fine|good|a lot|important|the list) | (that|it) should (do it|be it|cover it|be enough) |
   (i|we) (need|have|should|got|gotta|must) (to)? | i keep forgetting (it|that)? | i (can't|don't) (think of|remember) (anything|what) (else|it was)? | (i know)? there was (something|one more thing|more) (else)? |
-  (i'm|i am) (forgetting|missing) something | (am i|what am i) (forgetting|missing) (anything|something)? | did i (forget|miss) (anything|something) | is that (it|all|everything) | nope | nothing (else)? | whatever | so much to do |
+  (i'm|i am) (forgetting|missing) something | (am i|what am i) (forgetting|missing) (anything|something)? | did i (forget|miss) (anything|something) | is that (it|all|everything) | nope | nothing (else)? | whatever | (so much|lots|loads|a lot|tons) (to do|going on|on) (<when>)? |
+  focus | concentrate | think | breathe | (i)? can't sleep | (big|busy|crazy|long) (day|week|one) (ahead)? | cheers |
   testing (testing)* | is this (thing)? (on|working|recording) | (a|the)? (quick)? (list|brain dump) | it's gone | lost it | i lost my train of thought | it'll come (back)? to me | stop | the end | all done | (read|tell) (it|me) (back|the list|my list) (to me)? | for (now|sure) | please) $`);
 
 /** The first word of every phrase above that can be part of a joint, so most words are passed over at once. */
@@ -64,4 +65,5 @@ export const CHATTER_STARTS = wordSet(`
   almost nearly brain here where did oh and after there there's just give on moving i'm thank thanks ooh okay also then plus yeah yep yup nah
   alright alrighty all righto haan acha accha achha afterwards lastly finally secondly thirdly additionally shoot oops whoops crap damn gosh
   hey hi hello but so as right well now yes no like seriously honestly basically first firstly second third done cool great good bye god man
+  few sure listen look ja em bueno pues vale arre y'all guys dude mate grand lovely perfect sweet shame
   you quickly two three wait actually sorry or correction`);

@@ -3,7 +3,7 @@ import { phrase } from '../words/phrase';
 const ONTO = '(to|on|onto|on to|in|into|in to|under|for)';
 const MY = '(my|the|our|this|that|a)';
 const NAME_WORD =
-  '((!to|on|onto|in|into|for|my|the|our|and|list|of|<when>|him|her|his|them|their|me|a|an|it|up|out) _)';
+  '((!do list|to|on|onto|in|into|for|my|the|our|and|list|of|<when>|him|her|his|them|their|me|a|an|it|up|out) _)';
 const CHORES = `(things (that)? (i|we)? (need|have)? to (do|get done|complete|accomplish|remember) | to do[s] | to do's | todo | (chores|tasks|housework|reminders|jobs) (to (do|complete|be done))? | stuff to do)`;
 const SHOPPING = `(shopping | groceries | grocery (shopping|items)? | (things|items|stuff) (i need)? to (buy|get) | the (grocery)? (store|shop[s]|supermarket))`;
 
@@ -20,7 +20,9 @@ const PLACE = `(
 export const DESTINATION = phrase(`(${ONTO} ${MY}? | my (=(shopping|grocery) list)) ${PLACE}`);
 
 /** "Errands: …", "for the shopping list …". */
-export const HEADING = phrase(`(${ONTO}|update|mark|open)? ${MY}? ${PLACE}`);
+export const HEADING = phrase(
+  `(((one more|another (one|thing)|something|new (one|item)) (=for))? ${ONTO}|update|mark|open)? ${MY}? ${PLACE}`,
+);
 
 /** What may come between a heading and its things: "my shopping list needs …". */
 export const AFTER_HEADING = phrase(
@@ -46,7 +48,7 @@ export const BEING_ADDED = phrase(`
 
 /** Asks whether a thing is on a list already; the request to add it follows. */
 export const LIST_QUESTION = phrase(`
-  (do (i|we) (already)? have | did (i|we) (already)? (put|add) | is there | are there | is | are | ((check|see) (to see)?)? (if|whether) (i (don't|do not)? have)? | make sure (that)? (i have|there's)? |
+  (can (!you|i|we) | could (!you|i|we|do|use) | do (i|we) (already)? have | did (i|we) (already)? (put|add) | is there | are there | is | are | ((check|see) (to see)?)? (if|whether) (i (don't|do not)? have)? | make sure (that)? (i have|there's)? |
   (i|we) (need|want|would like) (to have)? | i'd like (to have)? | have | get | be sure | ensure) (any|some)?`);
 
 /** Conditions and reasons after the name of a list: "… if it isn't there already". */
@@ -57,11 +59,11 @@ export const LIST_AFTERTHOUGHT = phrase(`
 export const SHOPPING_TRIP = phrase(`
   (from|at|in) (the)? (grocery|corner)? (store|shop[s]|supermarket|market|grocery) | on (the|my|our|your) way (home|back|in)? (from work)? |
   (when|while|next time|if) (i|we|you|i'm|we're|you're) (go|are|am)? (to|at|in)? (the)? (grocery)? (shopping|store|shop[s]|supermarket|out|there) |
-  later (on)? | again | left | soon | in the (house|fridge|pantry)`);
+  later (on)? | again | already | left | soon | in the (house|fridge|pantry)`);
 
 export const ERRAND_PLACE = phrase(`
   the? (post office | bank | pharmacy | chemist['s] | library | dry cleaner[s] | dry cleaner's | dry cleaning | cleaners | gas station | petrol station | car wash | atm | dmv | tip | dump |
-  (hardware|grocery|pet|liquor|bottle|charity|drug|book|thrift|bike|phone) (store|shop) | recycling (center|centre) | butcher['s] | bakery | barber | tailor | cobbler | vet | gym | ups | fedex |
+  (hardware|grocery|pet|liquor|bottle|charity|drug|book|thrift|bike|phone) (store|shop) | recycling (center|centre) | butcher['s] | bakery | barber | tailor | cobbler | key cutting | shoe repair | oil change | laundromat | launderette | bottle (bank|depot) | garden (center|centre) | vet | gym | ups | fedex |
   costco | target | walmart | ikea | home depot | goodwill | cvs | walgreens)`);
 
 /** Lists whose entries are titles or ideas, not goods. */

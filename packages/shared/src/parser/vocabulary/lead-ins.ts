@@ -6,13 +6,13 @@ const WE = `((i|we) ${ADVERB}*)`;
 const WE_ARE = `((i'm|we're|were|i am|we are) ${ADVERB}*)`;
 const WE_HAVE = `((i've|we've|i have|we have) ${ADVERB}*)`;
 const HEDGE = '(i (think|guess|suppose|reckon|know) | maybe | perhaps)';
-const A_REMINDER = `(me|us)? (up)? (a|an|another|the|my)? (new|quick|little|recurring|repeating|repeated|calendar|<when>|alarm and a)*
-  (reminder[s]|remind|alert|notification|alarm) (alarm|notification|alert|message)? (up|set up|set|made)?`;
+const A_REMINDER = `(me|us)? (up)? (a|an|one|another|the|my)? (new|quick|little|recurring|repeating|repeated|calendar|<when>|alarm and a)*
+  (reminder[s]|remind|alert|notification|alarm|heads-up|heads up|nudge|ping) (alarm|notification|alert|message)? (up|set up|set|made)?`;
 const MAKE =
   '(set|setup|make|create|add|put|give|send|schedule|program|leave|get|have|need|want|place|do|enter|start|issue)';
 
 export const POLITE = phrase(`
-  please | kindly | just | (hey|hi|okay)? (siri|alexa|google|cortana|olly|assistant|computer) (=please|can|could|remind|set|add|put|i|create|schedule|make|book|mark|tell|give|note|notify|<when>) |
+  please (do (=remind|add|put|set))? | kindly | just | (can|could) (=remind|add|put|set|help) | (hey|hi|okay)? (siri|alexa|google|cortana|olly|assistant|computer) (=please|can|could|remind|set|add|put|i|create|schedule|make|book|mark|tell|give|note|notify|<when>) |
   (if|is it possible|do you think)? (can|could|will|would) you (please|also|just|kindly|maybe)* (be (willing|able|so kind as) to|mind)? |
   (if|do you think|i was hoping|i wonder if|is there any way) you (can|could|would) | is it possible (for you)? to |
   (i|we) (would like|want|need|would love) (for)? you to | (i'd|we'd) (like|love) (for)? you to | do me a (favor|favour) and? | go ahead and |
@@ -23,7 +23,7 @@ export const POLITE = phrase(`
 export const TO_DO = phrase(`
   (${HEDGE}? ${WE} ((will|would|might|may) ${ADVERB}?)? (need to|have to|have got to|got to|gotta|hafta|needa|must|mustn't forget to|should|ought to|had better|better|
     want to|wanna|would like to|plan to|promised to|meant to|forgot to|can't forget to|keep (forgetting|meaning) to) |
-  ${HEDGE}? (i've|we've) ${ADVERB}* (got to|gotta|been meaning to) | ${HEDGE}? (i'll|we'll) ${ADVERB}* (need|have) to | (i'd|we'd) (better|like to) |
+  ${HEDGE}? (i've|we've) ${ADVERB}* (got to|gotta|been meaning to|to) | ${HEDGE}? (i'll|we'll) ${ADVERB}* (need|have) to | (i'd|we'd) (better|like to) |
   ${HEDGE}? ${WE_ARE} (supposed to|meant to|(going to|gonna) (need|have) to) |
   ${ADVERB}* (gotta | need to | (have|got) to (!be) | must (!be|have) | should (=really|probably|also)) |
   (${WE}? (don't|do not|can't|mustn't|must not) (let me)? forget <when>? (to|that? (=i|we) )) | remember <when>? to | (make|be) sure (to|that? (i|we|you) (don't forget to|remember to|(!have|are|can|don't))) | (keep|stop) me from forgetting (to)? |
@@ -34,7 +34,7 @@ export const TO_DO = phrase(`
 export const REMINDER = phrase(`
   ((remind|alert|notify|ping|nudge|warn|remember|buzz|prompt) (me|us) (again)? | tell me (=later|to|<when>|when|about) | let me know | remind (=to|that|about|of|<when>) |
     (i|we) (need|want|have|would like|must|should) to? (be|get) (reminded|notified|alerted|told) | i'd like to (be|get) (reminded|notified|alerted) |
-    (be|get) (reminded|notified|alerted) | i (don't|do not) want to (forget|miss) |
+    (i|we) (need|want|will need) reminding | (be|get) (reminded|notified|alerted) | i (don't|do not) want to (forget|miss) |
     (${WE} (need|want|would like|could use) | i'd like | can i (get|have) | ${MAKE}) ${A_REMINDER} |
     (a|new)? <when>? reminder[s] | (don't|do not) (let me)? forget (about)?)
   (please | later (on)? | again | for (me|us|myself) | <when> | and (alert|remind|notify) me | to (remind|alert|tell|notify) me | (reminding|telling) me | set)*
@@ -48,7 +48,7 @@ export const NOTE = phrase(`
 
 /** "I have …": left out of a dated title. */
 export const HAVING = phrase(`
-  (${WE} (have got|have|got|will have|will be having) | (i've|we've) ${ADVERB}* got | i'll have | ${WE_ARE} having | there's | there (is|will be) | got (=a|an)) (!to) |
+  (${WE} (have got|have|got|will have|will be having) | (i've|we've) ${ADVERB}* got | i'll have | ${WE_ARE} having | there's | there (is|will be) | got (=a|an|meeting|class|appointment)) (!to) |
   ${WE_ARE} (going to|gonna) (=have) have | ${WE_ARE} (=meeting|seeing|having|going|taking|picking|flying|visiting)`);
 
 /** Verbs that put something on a list or a calendar. */
@@ -62,7 +62,7 @@ export const ADDING = phrase(
 export const SCHEDULING = phrase(`
   (schedule|create|add|make|set|put|new|enter|book|mark) (up|in)? (me)? (a|an|the|this)? (new|calendar|recurring|repeating|<when>)* (event|entry) (reminder)? <when>*
     (for|called|titled|named|about|of|that|to|as|saying)? (!with|at|$) |
-  (pencil|slot) (me)? in | block (off|out) (time)? <when>* (for|to)? | (mark|flag|set|save|reserve|block) (down)? <when>+ (down)? (as|for) | mark (down)? that | save the date <when>* for?`);
+  calendar (entry|event) (for)? | (let my calendar know|tell my calendar) (that)? | (pencil|slot) (me)? in | block (off|out) (time)? <when>* (for|to)? | (mark|flag|set|save|reserve|block) (down)? <when>+ (down)? (as|for) | mark (down)? that | save the date <when>* for?`);
 
 /** Left out before the name of an occasion: "set up a meeting". */
 export const ARRANGING = phrase(

@@ -4,6 +4,7 @@ const VARIANTS: Record<string, string> = {
   and: '& n',
   at: '@',
   with: 'w/',
+  you: 'u',
   please: 'pls plz',
   okay: 'ok okey kay okie',
   because: "cause cos cuz coz 'cause",

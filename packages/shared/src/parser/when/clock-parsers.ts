@@ -135,7 +135,7 @@ export const clockParsers = [
     dayPart: dayPartOf(part),
   })),
   pieceParser(
-    `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by)? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
+    `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by|on the (=_ of))? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
     ({ all = '', lead, part = '' }, { after }) => {
       const isAdjective = !canFollowNumber(after) && !/^\d/.test(after);
       if (lead && !isAdjective) return { dayPart: dayPartOf(part), isLoose: true };

@@ -1,3 +1,4 @@
+import { OCCASIONS } from '../vocabulary/events';
 import { pieceParser } from './piece';
 import type { Length } from './when';
 
@@ -76,7 +77,9 @@ export const lengthParsers = [
         return { shift: amount, needs: 'beside' };
       if (lead === 'after') return { ...fromNow, isLoose: true };
       if (lead === 'for' && /^(timer|alarm|reminder)$/.test(before)) return fromNow;
-      return (lead === 'for' || tail === 'long') && { length: amount };
+      // "A 30 minute call".
+      const isSize = /^an?$/.test(before) && OCCASIONS.has(after) && amount.minutes > 0;
+      return (lead === 'for' || tail === 'long' || isSize) && { length: amount };
     },
   ),
   pieceParser(

@@ -53,7 +53,7 @@ export const repeatParsers = [
     `${EVERY} (on a)? (unit: hourly|daily|everyday|nightly|bi? weekly|biweekly|fortnightly|monthly|quarterly|yearly|annually) (basis)?`,
     ({ unit }, { before, after }) => {
       const isAdjective =
-        /^(the|my|our|your|his|her|their|this)$/.test(before) ||
+        /^(the|my|our|your|his|her|their|this|called|named|titled)$/.test(before) ||
         /^(tax|report|bill|fee|pass|plan|rate)/.test(after);
       return !isAdjective && { ...ruleOf(unit), isLoose: true };
     },
