@@ -4,7 +4,7 @@ import { Gap, widerGap, wordSet, type Token } from './words/token';
 import { isDangling, isFunctionWord } from './words/word-kind';
 import { Words } from './words/words';
 
-const FILLER_STARTS = wordSet("like er you y'know kind sort basically literally");
+const FILLER_STARTS = wordSet("like er you y'know kind sort basically literally what's what how");
 const BEFORE_IDLE_LIKE = wordSet(
   'to of need and get grab buy at for in by gotta should some oh okay so then also maybe about',
 );

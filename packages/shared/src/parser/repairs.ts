@@ -4,9 +4,9 @@ import { startsStatement } from './clauses/shape';
 import { endsWithGrocery, isOneName, startsWithGrocery } from './thoughts/groceries';
 import { textOf } from './title';
 import { FAINT_REPAIR_CUE, REPAIR_CUE } from './vocabulary/chatter';
-import { CHANGE, DROP } from './vocabulary/revisions';
+import { CHANGE, DROP, RETIME } from './vocabulary/revisions';
 import { PLAIN_VERBS, CONTACT_VERBS } from './vocabulary/verbs';
-import { DETERMINERS, PEOPLE, SUBJECT_PRONOUNS } from './vocabulary/word-classes';
+import { ADJECTIVES, DETERMINERS, PEOPLE, SUBJECT_PRONOUNS } from './vocabulary/word-classes';
 import { isNumber } from './words/numbers';
 import { Gap, wordSet, type Token } from './words/token';
 import { isDangling, isFinite, isFunctionWord, isVerb } from './words/word-kind';
@@ -77,7 +77,12 @@ function repairAmount(slip: Slip): Repair | undefined {
     isNumber(word) || /^(\d+[a-z]{1,2}|dozen|couple|half)$/.test(word);
   if (!isAmount(words.word(at)) && !(words.word(at) === 'a' && isAmount(words.word(at + 1))))
     return undefined;
-  let from = said.findLastIndex(({ word }) => isAmount(word));
+  // In "a lens cloth, no, two lens cloths" the article was the amount.
+  const isSameThing = (index: number): boolean => words.word(at + 1).startsWith(said[index + 1]?.word ?? ' ');
+  let from = said.findLastIndex(
+    ({ word }, index) => isAmount(word) || (/^an?$/.test(word) && isSameThing(index)),
+  );
+  if (/^an?$/.test(said[from]?.word ?? '')) return restart(slip, from);
   while (from > 0 && (isAmount(said[from - 1]?.word ?? '') || said[from - 1]?.word === 'a')) from--;
   if (from < 0) return undefined;
   const better = words.tokens.slice(at, at + phraseLength(words, at));
@@ -131,6 +136,8 @@ function repairLastThing(slip: Slip): Repair | undefined {
     isNumber(words.word(at))
   )
     return undefined;
+  if (ADJECTIVES.has(words.word(at)) && ADJECTIVES.has(said.at(-1)?.word ?? ''))
+    return restart(slip, said.length - 1);
   const lastThing = startsWithGrocery(words, at) ? endsWithGrocery(said) : 0;
   if (lastThing > 0) {
     // "Chicken thighs, I mean breasts" is still chicken.
@@ -154,7 +161,8 @@ function findSlip(kept: Token[], words: Words, cueAt: number): Slip | undefined 
   const next = words.tokens[at];
   if (at === cueAt || !next || next.when || next.gap >= Gap.Line || words.gap(cueAt) >= Gap.Line)
     return undefined;
-  if (words.has(DROP, at) || (words.has(CHANGE, at) && words.word(at) !== 'do')) return undefined;
+  if (words.has(DROP, at) || words.has(RETIME, at) || (words.has(CHANGE, at) && words.word(at) !== 'do'))
+    return undefined;
   const isBare = /^(no|sorry)$/.test(words.word(cueAt)) && at === cueAt + 1;
   const isSetOff = words.gap(cueAt) > Gap.None && next.gap > Gap.None;
   const isSure = sureEnd > cueAt || (isBare && isSetOff) || (words.word(at - 2) === 'make' && at > cueAt + 1);

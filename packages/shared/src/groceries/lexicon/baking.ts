@@ -1,5 +1,4 @@
 export const BAKING = `
-mielie meal, mealie meal
 forms: mix
 heads: extract, essence, starch, batter
 flour, meal, cornmeal, corn meal, cornstarch, corn starch, cornflour, masa, masa harina, harina pan, semolina, atta, maida, besan, sooji, suji, rava, rawa, idli rava, ragi, jowar, bajra, arrowroot, tapioca, sago, gluten, vital wheat gluten, malt, wheat germ, bran, almond meal, ground almonds, flaked almonds, slivered almonds, flaxseed meal

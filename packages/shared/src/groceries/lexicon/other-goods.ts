@@ -11,5 +11,5 @@ printer toner, pizza oven
 * glue: wood, super, craft, fabric, hot
 * screws: deck, wood, drywall, machine
 * tape: painters, masking, electrical, measuring, gaffer
-wood filler, wood stain, drill bits, paint brushes, paint roller, wall plugs, zip ties, cable ties, extension cord
+seed potatoes, wood filler, wood stain, drill bits, paint brushes, paint roller, wall plugs, zip ties, cable ties, extension cord
 `;

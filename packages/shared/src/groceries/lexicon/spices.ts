@@ -1,4 +1,5 @@
 export const SPICES = `
+tata salt
 heads: powder, seeds, seasoning, spice, masala, rub
 forms: leaves, flakes
 salt, pepper, peppercorns, msg, ajinomoto, fleur de sel, kala namak, maldon, pepper grinder

@@ -74,7 +74,7 @@ export function openClause(words: Words, start: number, lists: ListRef[], isInLi
     !shopping &&
     !isAction &&
     (isInList ||
-      heading !== undefined ||
+      (heading !== undefined && heading.place !== 'calendar') ||
       (startsWithGrocery(words, bodyStart) &&
         !opensOccasion(words, bodyStart, 1) &&
         !words.has(NAMED_SUBJECT, bodyStart)));

@@ -17,6 +17,7 @@ const PLAIN_OPENING_WORDS = wordSet(`
 const PLAIN_OPENING = phrase(`
   (!(note|idea) (!that|to self|for a)) (!need (!to)) (!please $) (!(i|we) (have|need|want) $) (!maybe (!i|we)) (!forget) (!add (!a reminder|a task))`);
 const ENDS_LOOKAHEAD = wordSet("oh also then remind we we're anyway okay gotta");
+const COFFEE_DATE = phrase('coffee (with|at|<when>|date|chat|morning|meeting|catch-up|catch up|$)');
 const DATE_REACH = 12;
 const LONGEST_OCCASION = 5;
 
@@ -45,6 +46,8 @@ export function opensOccasion(words: Words, at: number, strangeWords: number): b
   for (let index = at; index < at + LONGEST_OCCASION; index++) {
     const word = words.word(index);
     if (index > at && words.gap(index) > Gap.Hesitation) return false;
+    // "Coffee and tea" is shopping; "coffee with Ana" is not.
+    if (word === 'coffee' && !words.has(COFFEE_DATE, index)) return false;
     if (OCCASIONS.has(word)) return true;
     if (word === WHEN || (isFunctionWord(word) && !(index === at && DETERMINERS.has(word)))) return false;
     if (!NAME_STARTERS.has(word) && !isPossessive(word) && --left < 0) return false;

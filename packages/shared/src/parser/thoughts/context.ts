@@ -18,6 +18,8 @@ const SAYS_ONLY_WHEN = phrase(`
   (do|repeat|have|make) (it|that|this) (done|repeat|recurring)? $ | (continuous|recurring|repeating) (event)? $ | (remind|alert|tell) (him|her|them) $ |
   (to do|about|of)? (it|that|this|so) (later)? $`);
 
+const NEW_GUESS = phrase('(maybe|probably) (the|my|our)');
+
 const isRemark = ({ intent, when, things, shape }: Thought): boolean =>
   !when && !things && (intent === 'note' || (!intent && shape !== 'action'));
 
@@ -58,6 +60,7 @@ function carriesOn(previous: Thought, reading: Reading, { words, joint, chatter 
   if (!isRemark(previous)) {
     const isComment =
       reading.shape === 'statement' &&
+      !words.has(NEW_GUESS) &&
       (refersBack ||
         (/^(i|we)\b/.test(words.word(0)) &&
           (keysOf(words.tokens).length < 3 ||
@@ -182,7 +185,7 @@ export function inherit(thoughts: Thought[], reading: Reading, { words, joint, c
     Object.assign(reading, { when: previous.when, isDateFirst: true });
   }
   const isSequel =
-    said(/^(then|after|afterwards)$/) ||
+    said(/^(then|after|afterwards|same|later)$/) ||
     (reading.isDateFirst && isListed) ||
     (previous.isDateFirst && isListed && !said(/^oh$/) && reading.intent !== 'reminder');
   if (isSequel && reading.when && !hasDay(reading.when))

@@ -1,8 +1,10 @@
+import { opensRequest } from '../clauses/openings';
+import { startsStatement } from '../clauses/shape';
 import type { Clause } from '../clauses/split-clauses';
 import { IDLE_REMARK } from '../vocabulary/chatter';
 import { TAKE_BACK, UNLIST } from '../vocabulary/revisions';
 import { combine, clashes, isDate } from '../when/when';
-import { Gap } from '../words/token';
+import { Gap, type Token } from '../words/token';
 import { isDangling } from '../words/word-kind';
 import { Words } from '../words/words';
 import { absorb, inherit } from './context';
@@ -45,6 +47,20 @@ const isFalseStart = ({ words }: Reading, clause: Words): boolean =>
   isDangling(clause.word(clause.length - 1)) &&
   keysOf(words).length <= 1;
 
+/** "Driving home, remind me to …": a few words that set the scene, kept in the body of the first card. */
+function isPreamble(
+  { words, shape, intent, when, things, place }: Reading,
+  next: Clause | undefined,
+): boolean {
+  if (!next || intent || when || things || place || shape === 'action' || words.length > 3) return false;
+  const isListed =
+    next.joint.gap >= Gap.Stop || next.chatter.some(({ word }) => /^(and|also|plus|then)$/.test(word));
+  const isFact = startsStatement(new Words(words)) || words.some(({ word }) => /\d/.test(word));
+  return (
+    !isListed && !isFact && (opensRequest(next.words, 0) || next.words.tokens.some((token) => token.when))
+  );
+}
+
 /** In "remove milk and add eggs", speech can only do the adding. */
 function isUnlisting(words: Words, neighbours: (Clause | undefined)[], lists: Lists): boolean {
   const start = words.skip(UNLIST);
@@ -65,6 +81,7 @@ export function gatherThoughts(clauses: Clause[], lists: Lists): Thought[] {
   const thoughts: Thought[] = [];
   let heading: Reading | undefined;
   let isHeadingUsed = false;
+  let preamble: Token[] = [];
   clauses.forEach((whole, index) => {
     const words = revise(thoughts, whole);
     const isLast = index === clauses.length - 1;
@@ -73,7 +90,14 @@ export function gatherThoughts(clauses: Clause[], lists: Lists): Thought[] {
     const clause = { ...whole, words };
     const isOneLine = clause.joint.gap === Gap.Bullet;
     const reading = readThought(words, lists, isOneLine);
-    if (!isLast && isFalseStart(reading, words)) return;
+    // A false start stays for a "never mind" to take back, which would otherwise hit the thought before it.
+    const isTakenBack = (): boolean =>
+      clauses.slice(index + 1, index + 3).some((next) => next.words.find(TAKE_BACK));
+    if (!isLast && isFalseStart(reading, words) && !isTakenBack()) return;
+    if (index === 0 && isPreamble(reading, clauses[1])) {
+      preamble = words.tokens;
+      return;
+    }
     const isHeading =
       reading.words.length === 0 &&
       !isLast &&
@@ -95,5 +119,8 @@ export function gatherThoughts(clauses: Clause[], lists: Lists): Thought[] {
       thoughts.push(...chores.map((chore) => ({ ...reading, words: chore, span: spanOf(chore) })));
     else thoughts.push(reading);
   });
+  const [first] = thoughts;
+  if (first) first.detail = [...preamble, ...first.detail];
+  else if (preamble.length > 0) thoughts.push(readThought(new Words(preamble), lists, false));
   return dropRepeats(thoughts, lists.groceries.name);
 }

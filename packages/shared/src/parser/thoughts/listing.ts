@@ -7,7 +7,7 @@ import { phrase } from '../words/phrase';
 import { Gap } from '../words/token';
 import type { Words } from '../words/words';
 import type { ListRef, Place } from './destination';
-import { groceriesIn, isIdiom, isNewToUs, shoppingAt } from './groceries';
+import { groceriesIn, isIdiom, isNewToUs, shoppingAt, startsWithGrocery } from './groceries';
 import { splitChores, splitThings } from './things';
 import type { Thought } from './thought';
 
@@ -42,6 +42,8 @@ const REASON = phrase(
 );
 const IS_LOW = phrase(`
   (is|are|'s) (all|almost|nearly|getting|running)* (gone|finished|empty|low|out|over) $ | (has|have) (run out|gone off) $ | ran out $`);
+const MAKINGS = phrase('(some|the)? (stuff|something|things|bits|ingredients|fixings) for (the)?');
+const MEAL = phrase('breakfast | brunch | lunch[es] | dinner | supper | tea | dessert');
 const PLAIN_ADDING = phrase('(add|include|put down|write down|(i|we) (also)? (want|would like)) (!to|up)');
 
 function split(
@@ -122,7 +124,9 @@ export function thingsFor(
   const known =
     found.things?.filter((thing) => groceriesIn(thing).some(({ isKnown }) => isKnown)).length ?? 0;
   const isNeeded = words.word(0) === 'we' && found.things?.every(isNewToUs);
-  if (shopping) return shopping.isSupply || isNeeded || known > 0 ? found : undefined;
+  const mealAt = object.skip(MAKINGS);
+  const isForAMeal = mealAt > 0 && (object.has(MEAL, mealAt) || startsWithGrocery(object, mealAt));
+  if (shopping) return shopping.isSupply || isForAMeal || isNeeded || known > 0 ? found : undefined;
   const isAllThings = !object.tokens.some(
     ({ word }, index) => index > 0 && /^(the|my|our|to|at|with|on|in|for)$/.test(word),
   );

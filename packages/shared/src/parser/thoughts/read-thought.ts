@@ -86,9 +86,11 @@ function takePlace(words: Words, lists: Lists): { place?: Place; rest: Words; af
   if (!destination) return { rest: words, after: [] };
   const { place, start, end } = destination;
   const before = words.slice(0, start);
-  const verbAt = splitLeadIn(before).end;
+  const { end: verbAt, intent } = splitLeadIn(before);
+  const isJotted = intent === 'note' && startsAction(before, verbAt);
   const isShopping = shoppingAt(before, verbAt) !== undefined;
-  const isAdded = before.has(ADDING, verbAt) || before.find(BEING_ADDED) !== undefined || verbAt === start;
+  const isAdded =
+    isJotted || before.has(ADDING, verbAt) || before.find(BEING_ADDED) !== undefined || verbAt === start;
   const isNamedInFull =
     typeof place === 'string' &&
     place !== 'any' &&

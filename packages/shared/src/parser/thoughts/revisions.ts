@@ -2,7 +2,7 @@ import { startsAction } from '../clauses/shape';
 import type { Clause } from '../clauses/split-clauses';
 import { splitAmount } from '../../groceries/split-amount';
 import { textOf } from '../title';
-import { CHANGE, DROP, DROP_ON_SECOND_THOUGHT, TAKE_BACK } from '../vocabulary/revisions';
+import { CHANGE, DROP, DROP_ON_SECOND_THOUGHT, RETIME, TAKE_BACK } from '../vocabulary/revisions';
 import { markDates } from '../when/mark-dates';
 import { combine, correct, isDate, type When } from '../when/when';
 import { isNumber } from '../words/numbers';
@@ -21,7 +21,8 @@ const CONTRAST = phrase('(not|instead of|rather than) _+ $ | instead $');
 const BEFORE_NEW_VALUE = phrase(
   "(is|are|it's|that's|was|should be|will be|starts|to|for|at|on|be|actually|really|now|moved|got|has|been|changed|back|pushed|due|until)+ $",
 );
-const TIME_RESTATED = phrase('(the|my|that) _{1,3} is <when>+ $');
+const INSTEAD = phrase('instead of | rather than | in place of');
+const SWAPPING = phrase("(let's)? (make (that|it)|get|buy|grab|do)");
 const IT = phrase("(it|that|this|it's|that's|them|those)? (one)? $");
 
 function remove(thoughts: Thought[], { thought, thing }: Mention): void {
@@ -126,9 +127,19 @@ function changeThing(thoughts: Thought[], words: Words): boolean {
   );
 }
 
+/** "Make that Swiss instead of provolone". */
+function swapThing(thoughts: Thought[], { words }: Clause): Words | undefined {
+  const instead = words.find(INSTEAD);
+  const start = words.skip(SWAPPING);
+  const mention = instead && instead.start > start && findMention(thoughts, words.tokens.slice(instead.end));
+  if (!mention || !mention.thing || start === 0) return undefined;
+  changeAmount(mention, words.tokens.slice(start, instead.start));
+  return words.slice(0, 0);
+}
+
 /** "The bank meeting is at 10", when that meeting was given a time before. */
 function restatesTime(thoughts: Thought[], words: Words): boolean {
-  if (!words.has(TIME_RESTATED)) return false;
+  if (!words.has(RETIME)) return false;
   const earlier = findMention(thoughts, words.tokens)?.thought;
   const known = keysOf(earlier?.words ?? []);
   return earlier?.shape === 'name' && keysOf(words.tokens).every((key) => known.includes(key));
@@ -165,6 +176,10 @@ function change(thoughts: Thought[], { words: all, joint }: Clause): Words | und
 export function revise(thoughts: Thought[], clause: Clause): Words {
   if (thoughts.length === 0) return clause.words;
   return (
-    takeBack(thoughts, clause) ?? dropByName(thoughts, clause) ?? change(thoughts, clause) ?? clause.words
+    takeBack(thoughts, clause) ??
+    dropByName(thoughts, clause) ??
+    swapThing(thoughts, clause) ??
+    change(thoughts, clause) ??
+    clause.words
   );
 }

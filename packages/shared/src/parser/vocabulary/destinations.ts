@@ -21,7 +21,7 @@ export const DESTINATION = phrase(`(${ONTO} ${MY}? | my (=(shopping|grocery) lis
 
 /** "Errands: …", "for the shopping list …". */
 export const HEADING = phrase(
-  `(((one more|another (one|thing)|something|new (one|item)) (=for))? ${ONTO}|update|mark|open)? ${MY}? ${PLACE}`,
+  `(((one more|another (one|thing)|something|new (one|item)) (=for))? ${ONTO}|update|mark|open|(check|find|pull up|go (to|into)) (=_{1,4} and (add|put)))? ${MY}? ${PLACE}`,
 );
 
 /** What may come between a heading and its things: "my shopping list needs …". */
@@ -44,7 +44,8 @@ export const BEFORE_LIST_NAME = phrase(`(${ONTO}|from|at) ${MY}?`);
 /** "… added to my list" and its like, which come just before the destination. */
 export const BEING_ADDED = phrase(`
   ((and (i)?)? (need|want) (it|them|that|some|more))? (needs?|gets?|is|are|should|has|have)? (to)? (be|go|goes|get)? (added|put|listed|included|placed|written|marked) (down)? (on (it|there))? $ | (on|to) (it|there) $ | (isn't|aren't|is not|are not|is|are) (already|currently)? $ |
-  (goes|go|is|are|needs to go|need to go|should go|should be|needs to be) $ | by (putting|adding) (it|that) $`);
+  (goes|go|is|are|needs to go|need to go|should go|should be|needs to be) $ | to (be|go) $ |
+  if (it's|they're|it is|they are) not (already)? (on (it|there)|there) (already|yet)? $ | by (putting|adding) (it|that) $`);
 
 /** Asks whether a thing is on a list already; the request to add it follows. */
 export const LIST_QUESTION = phrase(`

@@ -29,7 +29,7 @@ export const NAME_STARTERS = wordSet(`
   birthday dinner lunch coffee breakfast pool block holiday christmas halloween retirement engagement surprise leaving
   housewarming farewell baby bridal book soccer football footy netball basketball baseball hockey tennis cricket rugby golf
   swim swimming dance ballet piano guitar violin music art pottery cooking yoga pilates spin gym karate judo gymnastics
-  choir band math maths chem chemistry biology history english spanish french german driving tutoring evening follow-up
+  tuition scouts hours nanny choir band math maths chem chemistry biology history english spanish french german driving tutoring evening follow-up
   car home health insurance credit card electric electricity gas water internet library lab final wifi gate door garage`);
 
 /** Verbs with which an occasion is attended, not prepared for. */

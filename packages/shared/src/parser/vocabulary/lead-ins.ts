@@ -1,7 +1,7 @@
 import { phrase } from '../words/phrase';
 
 const ADVERB = `(really|just|also|still|probably|definitely|actually|finally|maybe|totally|seriously|basically|honestly|
-  absolutely|desperately|urgently|like|kind of|kinda|do (=need|have to|want)|so|please|quickly|then)`;
+  absolutely|literally|desperately|urgently|like|kind of|kinda|do (=need|have to|want)|so|please|quickly|then)`;
 const WE = `((i|we) ${ADVERB}*)`;
 const WE_ARE = `((i'm|we're|were|i am|we are) ${ADVERB}*)`;
 const WE_HAVE = `((i've|we've|i have|we have) ${ADVERB}*)`;
@@ -15,13 +15,13 @@ export const POLITE = phrase(`
   please (do (=remind|add|put|set))? | kindly | just | (can|could) (=remind|add|put|set|help) | (hey|hi|okay)? (siri|alexa|google|cortana|olly|assistant|computer) (=please|can|could|remind|set|add|put|i|create|schedule|make|book|mark|tell|give|note|notify|<when>) |
   (if|is it possible|do you think)? (can|could|will|would) you (please|also|just|kindly|maybe)* (be (willing|able|so kind as) to|mind)? |
   (if|do you think|i was hoping|i wonder if|is there any way) you (can|could|would) | is it possible (for you)? to |
-  (i|we) (would like|want|need|would love) (for)? you to | (i'd|we'd) (like|love) (for)? you to | do me a (favor|favour) and? | go ahead and |
+  (i|we) (would like|want|need|would love) (for)? you to | (i'd|we'd) (like|love) (for)? you to | do me a (favor|favour) and? | go ahead and | if you (don't|wouldn't) mind | (when|if) you (get|have) a (chance|sec|second|minute|moment) |
   help (me to?)? (=remind|set|remember|add|put|create|make|schedule) |
   (maybe? (can|could|may) (we|i) | maybe? (we|you) (can|could) | let's | how about (we|you)?) (please|also)? (=add|put|set|schedule|make|create|get a reminder|have a reminder)`);
 
 /** The speaker calls what follows a to-do. */
 export const TO_DO = phrase(`
-  (${HEDGE}? ${WE} ((will|would|might|may) ${ADVERB}?)? (need to|have to|have got to|got to|gotta|hafta|needa|must|mustn't forget to|should|ought to|had better|better|
+  (${HEDGE}? ${WE} ((will|would|might|may) ${ADVERB}?)? (need to|have to|have got to|got to|gotta|hafta|needa|must (not forget to)?|mustn't forget to|should|ought to|had better|better|
     want to|wanna|would like to|plan to|promised to|meant to|forgot to|can't forget to|keep (forgetting|meaning) to) |
   ${HEDGE}? (i've|we've) ${ADVERB}* (got to|gotta|been meaning to|to) | ${HEDGE}? (i'll|we'll) ${ADVERB}* (need|have) to | (i'd|we'd) (better|like to) |
   ${HEDGE}? ${WE_ARE} (supposed to|meant to|(going to|gonna) (need|have) to) |
@@ -42,7 +42,7 @@ export const REMINDER = phrase(`
 
 export const NOTE = phrase(`
   (quick|a|side|mental|new|another)? note (to (my)? self | to myself)? (that|down that?)? (!from|for|on|about|card[s]|book|pad|the time) |
-  (make|take|add|create|leave|write|save) (a|this)? (quick|mental|new)? (note|not (=of)) (to (self|myself))? (that|of|about|saying)? (!to|for) |
+  (make|take|add|create|leave|write|save|keep) (a|this)? (quick|mental|new)? (note|not (=of)) (to (self|myself))? (that|of|about|saying)? (!to|for) |
   (write|jot|put|take) (this|that)? down that | jot (this|that)? down | write (this|that) down | (remember|keep in mind|bear in mind) that |
   for (the record|future reference|reference) | fyi | (random|quick|just a) thought | just so i remember`);
 
@@ -62,7 +62,7 @@ export const ADDING = phrase(
 export const SCHEDULING = phrase(`
   (schedule|create|add|make|set|put|new|enter|book|mark) (up|in)? (me)? (a|an|the|this)? (new|calendar|recurring|repeating|<when>)* (event|entry) (reminder)? <when>*
     (for|called|titled|named|about|of|that|to|as|saying)? (!with|at|$) |
-  calendar (entry|event) (for)? | (let my calendar know|tell my calendar) (that)? | (pencil|slot) (me)? in | block (off|out) (time)? <when>* (for|to)? | (mark|flag|set|save|reserve|block) (down)? <when>+ (down)? (as|for) | mark (down)? that | save the date <when>* for?`);
+  calendar (entry|event) (for)? | (let my calendar know|tell my calendar|(i (want|need)|make|have) my calendar to? (show|say|have)) (that)? | (pencil|slot) (me)? in | (block (off|out)|set aside (=time|<when>)) (time)? <when>* (for|to)? | (mark|flag|set|save|reserve|block) (down)? <when>+ (down)? (as|for) | mark (down)? that | save the date <when>* for?`);
 
 /** Left out before the name of an occasion: "set up a meeting". */
 export const ARRANGING = phrase(
@@ -78,7 +78,7 @@ export const BUYING = phrase(`
   (go|run|head|pop|stop|swing) (to|by|at|into) (the)? (grocery)? (store|shop[s]|supermarket|market|grocery) for`);
 
 export const NEEDING = phrase(`
-  (${HEDGE}? ${WE} (will|might)? | (i'll|we'll) ${ADVERB}* | ${WE_ARE} (gonna|going to))? (need (!to|you)|could (use|do with)) ${MORE}`);
+  ${WE_ARE} needing ${MORE} | (${HEDGE}? ${WE} (will|might)? | (i'll|we'll) ${ADVERB}* | ${WE_ARE} (gonna|going to))? (need (!to|you)|could (use|do with)) ${MORE}`);
 
 /** Having run out of something, which makes it a supply even when the lexicon does not know it. */
 export const RUNNING_OUT = phrase(`

@@ -25,6 +25,11 @@ export const UNLIST = phrase('(remove|delete|erase|take|cross|strike) (off)?');
 export const CHANGE = phrase(`
   (let's|can you|could you|please|better|i need to)? (make|move|change|push|switch|shift|bump|reschedule|put|set|do|say)`);
 
+/** Gives an earlier thought a new time: "the meeting's at 3", "do the parcel on Monday". */
+export const RETIME = phrase(
+  "((the|my|that) (_{1,3} is|_{0,2} /.+'s/) (actually|really|now)? | do (the|my) _{1,3}) <when>",
+);
+
 /** Asks for the last thing said to be saved, and adds nothing to it. */
 export const SAVE_IT = phrase(`
   (if (not|so|i don't|it isn't|it's not|they aren't|they're not) (there|on there)?)? (please|then|can you|could you|will you)*

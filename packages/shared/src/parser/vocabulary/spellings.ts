@@ -5,6 +5,7 @@ const VARIANTS: Record<string, string> = {
   at: '@',
   with: 'w/',
   you: 'u',
+  next: 'nxt',
   please: 'pls plz',
   okay: 'ok okey kay okie',
   because: "cause cos cuz coz 'cause",
@@ -60,4 +61,4 @@ export const SPELLINGS = new Map(
 /** Words whose dot does not end a sentence. */
 export const ABBREVIATIONS = wordSet(`
   dr mr mrs ms mx prof st mt ft jr sr vs approx dept apt ave blvd rd lb lbs oz pkg tbsp tsp qt doz e.g i.e
-  jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed thu thur thurs fri`);
+  jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu thur thurs fri`);

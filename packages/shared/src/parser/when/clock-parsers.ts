@@ -51,7 +51,8 @@ function readTime(time: string, lead: string | undefined, around: Around): Readi
       TAKES_AT.has(around.before) || (/^(1[3-9]|2\d)$/.test(time) && !canFollowNumber(around.after));
     return isCount ? undefined : { clocks };
   }
-  if (!canFollowNumber(around.after)) return undefined;
+  const isOccasionNext = lead === 'by' && OCCASIONS.has(around.after) && !around.after.endsWith('s');
+  if (!canFollowNumber(around.after) && !isOccasionNext) return undefined;
   const isTwoPart = /\D/.test(time);
   if (lead === 'for' || lead === 'to')
     return SETS_A_TIME.has(around.before) || (isTwoPart && lead === 'for') ? { clocks } : undefined;

@@ -162,7 +162,7 @@ export const dayParsers = [
       const holiday = { holiday: holidayNamed(name), ...yearOf(year) };
       if (before === 'last') return { isPast: true };
       if (which || year) return holiday;
-      return before === 'for' || before === 'is'
+      return /^(for|is|opens|starts|closes|ends|begins|due|leave|leaving|arrives?)$/.test(before)
         ? { ...holiday, isLoose: true }
         : { ...holiday, needs: isFinite(after) ? 'after' : 'preposition' };
     },
@@ -223,6 +223,7 @@ export const dayParsers = [
       return edge === 'of' && { ...month, needs: 'after' };
     },
   ),
+  pieceParser('(this|the)? month end', () => ({ monthsAhead: 0, dayOfMonth: LAST, needs: 'preposition' })),
   pieceParser('(the)? (edge: end|last day|start|beginning) (=of (every|each) month)', ({ edge = '' }) => ({
     dayOfMonth: /end|last/.test(edge) ? LAST : 1,
   })),
