@@ -16,6 +16,7 @@ const LONGEST_STUTTER = 4;
 function fillerLength(words: Words, at: number): number {
   const [before, word] = [words.word(at - 1), words.word(at)];
   if (FILLER.test(word)) return word === 'mm' && isNumber(before) ? 0 : 1;
+  if (word === 'em' && /^(to|and|so|)$/.test(before)) return 1;
   if (!FILLER_STARTS.has(word)) return 0;
   const end = words.skip(SET_OFF_FILLER, at);
   const after = words.word(end);
@@ -24,6 +25,7 @@ function fillerLength(words: Words, at: number): number {
     (FILLER.test(before) && !isDangling(words.word(at - 2)));
   const isIdle =
     (word === 'like' && (BEFORE_IDLE_LIKE.has(before) || FILLER.test(before) || FILLER.test(after))) ||
+    (/^(what|how)/.test(word) && FILLER.test(before)) ||
     (word === 'er' && !/^(the|an|to)$/.test(before)) ||
     (word === 'you' && !BEFORE_REAL_YOU_KNOW.has(before) && !AFTER_REAL_YOU_KNOW.has(after));
   if (!isSetOff && !isIdle) return 0;

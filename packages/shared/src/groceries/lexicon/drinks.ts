@@ -1,5 +1,4 @@
-export const TEAS = `
-filter coffeechai, masala chai, matcha, sencha, genmaicha, hojicha, oolong, pu erh, darjeeling, assam, ceylon, earl grey, earl gray, lady grey, english breakfast, irish breakfast, lapsang souchong, rooibos, chamomile, camomile, hibiscus, yerba mate, tisane, pg tips, chai latte, matcha powder, sleepytime`;
+export const TEAS = `chai, masala chai, matcha, sencha, genmaicha, hojicha, oolong, pu erh, darjeeling, assam, ceylon, earl grey, earl gray, lady grey, english breakfast, irish breakfast, lapsang souchong, rooibos, chamomile, camomile, hibiscus, yerba mate, tisane, pg tips, chai latte, matcha powder, sleepytime`;
 
 export const DRINKS = `
 drinks, beverages, water, seltzer, soda, pop, soda pop, cola, soft drinks, fizzy drinks, cool drink, lemonade, limeade, orangeade, tonic, ginger ale, ginger beer, root beer, birch beer, cream soda, club soda, sarsaparilla, bitter lemon, dandelion and burdock, cordial, elderflower, juice, juice boxes, oj, nectar, smoothie, punch, fruit punch, kombucha, kvass, horchata, agua fresca, tepache, chicha, sharbat, thandai, zobo, malta, mauby, boba, slushie, mixers, mocktail, apple cider, sparkling cider, grenadine, ginger shots, shakes, drink mix, lemon lime soda, arnold palmer
@@ -19,4 +18,5 @@ makers: tropicana, minute maid, ocean spray, welchs, motts, robinsons, schweppes
 cafe au lait, ice coffee, ice water, root beer float, ice cream soda, egg cream, pepsi cola, orange pekoe, kava, postum, v8 juice, papaya juice, water enhancer, soda stream syrup, cold drinks, badam milk
 decaf beans
 iced tea, sweet tea
+filter coffee
 `;

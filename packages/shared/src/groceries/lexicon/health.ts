@@ -11,4 +11,5 @@ band aids, bandages, plasters, elastoplast, compeed, gauze, medical tape, surgic
 * test: pregnancy, covid, ovulation
 gummy vitamins
 * gummies: melatonin, fiber, multivitamin, elderberry, sleep
+zinc cream
 `;

@@ -27,4 +27,5 @@ tide, persil, ariel, omo, daz, surf excel, lenor, downy, woolite, oxiclean, vani
 makers: duracell, energizer, reynolds, seventh generation, mrs meyers, ecover, arm and hammer, scotch brite, quilted northern, sorbent, quilton, brawny
 hefty bags, dixie cups
 toilet bowl brush, aluminum pans, paper towel rolls, toilet paper rolls
+dish sponges
 `;

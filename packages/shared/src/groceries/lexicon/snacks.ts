@@ -19,4 +19,5 @@ snickers, twix, kit kat, milky way, m and ms, mms, skittles, starburst, reeses, 
 makers: cadbury, hershey, lindt, ghirardelli, godiva, milka, nestle, kinder, ritter sport, mcvities, arnotts, nabisco, keebler, haldirams, britannia, parle, nature valley, little debbie, tunnocks, snyders, orville redenbacher, blue diamond, whittakers
 crunchie bar, walkers crisps, planters peanuts
 snack food, toffy, penuche, divinity, suckers, sugarplums, barley sugar, chocolate truffles, chocolate eggs, butter cookies, molasses cookies, tea biscuits, coconut macaroons, matzoh, rock candy, hard candy, boiled sweets, pick and mix, fruit cups, applesauce pouches, cheese crackers, chocolate almonds, chocolate raisins, yogurt raisins, chocolate pretzels, roasted chickpeas, roasted chana
+after eights, selection box, barbecue shapes
 `;

@@ -50,6 +50,14 @@ export function startsNewAction(place: Place): boolean {
     continuesAction(place)
   )
     return false;
+  if (
+    !isLinked &&
+    joint.sign === Sign.None &&
+    words.gap(at + 2) >= Gap.Stop &&
+    PARTICLES.has(next) &&
+    !PLAIN_VERBS.has(verb)
+  )
+    return false;
   const hasObject =
     /^(the|my|our|his|her|their|your)$/.test(next) ||
     PEOPLE.has(next) ||
@@ -65,7 +73,10 @@ export function startsNewAction(place: Place): boolean {
     );
   if (clause.kind === 'statement') {
     if (before === WHEN) return hasObject || isSureVerb;
-    if (isLinked) return !clause.hasModal && hasObject;
+    if (isLinked)
+      return (
+        !clause.hasModal && (hasObject || (/^(buy|get|grab)$/.test(verb) && startsWithGrocery(words, at + 1)))
+      );
     return (
       (hasObject || (isSureVerb && next !== '' && !PREPOSITIONS.has(next))) &&
       !isVerb(before) &&
@@ -85,6 +96,8 @@ export function startsNewAction(place: Place): boolean {
         (DETERMINERS.has(next) || !startsWithGrocery(words, at)) &&
         (next !== WHEN || clause.when !== undefined))
     );
+  if (verb === 'buy' && clause.contentWords > 1 && next !== '' && !isModifier(before) && before !== 'best')
+    return true;
   if (clause.contentWords < 2 && clause.kind === 'action' && before !== WHEN) return false;
   if (
     isModifier(before) ||

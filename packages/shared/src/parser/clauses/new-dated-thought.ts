@@ -12,11 +12,19 @@ import type { Place } from './place';
 
 export function startsNewOccasion({ words, clause, at, joint, before }: Place): boolean {
   if (clause.kind === 'name' && !clause.when) return false;
+  // "Bring them dinner".
+  if (
+    joint.sign === Sign.None &&
+    clause.contentWords === 2 &&
+    /^(bring|make|cook|buy|take|get|order)$/.test(words.word(clause.bodyStart)) &&
+    /^(them|her|him|us)$/.test(before)
+  )
+    return false;
   if (at === words.skip(HAVING, clause.bodyStart)) return false;
   const nameStart = words.skip(ARRANGING, clause.bodyStart);
   // "Book a wine tasting session" names one occasion.
   if (
-    /^an?$/.test(words.word(nameStart - 1)) &&
+    /^(an?|one)$/.test(words.word(nameStart - 1)) &&
     at - nameStart <= 2 &&
     joint.sign === Sign.None &&
     !clause.when &&

@@ -13,5 +13,7 @@ export function namesOccasion(words: Words, shape: Thought['shape']): boolean {
   if (shape === 'action' && /^(catch|hang|facetime|zoom|skype|chat)/.test(words.word(0))) return true;
   const firstLink = words.tokens.findIndex(({ word }, index) => index > 1 && PREPOSITIONS.has(word));
   const name = shape === 'name' && firstLink > 0 ? words.tokens.slice(0, firstLink) : words.tokens;
-  return name.some(({ word }) => OCCASIONS.has(word));
+  return name.some(({ word }, index) =>
+    OCCASIONS.has(index === name.length - 1 ? word.replace(/'s$/, '') : word),
+  );
 }

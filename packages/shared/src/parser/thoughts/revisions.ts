@@ -54,7 +54,7 @@ function takeBack(thoughts: Thought[], { words, joint }: Clause): Words | undefi
 
 /** "Never mind the eggs". */
 function dropByName(thoughts: Thought[], { words, joint }: Clause): Words | undefined {
-  const isPlainRemoval = /^(skip|remove|delete|take|cross)$/.test(words.word(0));
+  const isPlainRemoval = /^(skip|remove|delete|take|cross|drop)$/.test(words.word(0));
   const start =
     words.skip(DROP) || (joint.isSecondThought || isPlainRemoval ? words.skip(DROP_ON_SECOND_THOUGHT) : 0);
   if (start === 0) return undefined;
@@ -72,7 +72,11 @@ function dropByName(thoughts: Thought[], { words, joint }: Clause): Words | unde
   const mentions = each.length > 0 ? each : whole ? [whole] : [];
   // "Take the chicken out" is a job of its own, although chicken is on the list.
   const isOwnJob =
-    !joint.isSecondThought && !words.has(DROP) && !/^skip|off|list/.test(textOf(words.tokens).toLowerCase());
+    !joint.isSecondThought &&
+    !words.has(DROP) &&
+    !(words.word(0) === 'drop'
+      ? each.length > 0 && named.length <= 3 && !named.some(({ word, when }) => when || word === 'off')
+      : /^skip|off|list/.test(textOf(words.tokens).toLowerCase()));
   if (mentions.length === 0 || isOwnJob || (words.word(0) === 'take' && !/off/i.test(textOf(words.tokens))))
     return undefined;
   for (const mention of mentions) if (thoughts.includes(mention.thought)) remove(thoughts, mention);

@@ -14,7 +14,7 @@ const REASON = phrase(
 /** What is left hanging once the date is taken out: "the party is", "the meeting I have". */
 const LOOSE_END = phrase(`
   ((that|which)? (is|are|will be|(i|we) have|(i've|we've) got|start[s]|begin[s]) (going to be|scheduled|happening|set|planned|booked|coming up|held|now)? (on)? |
-  (got|was|has been|have been) (scheduled|rescheduled|moved|pushed|booked|set) | and | but | for | at | from | of | to | the | a | my | sometime | starting | repeating | in my | reminder | as | with a reminder | and (repeat|remind me))+ $`);
+  (got|was|has been|have been) (scheduled|rescheduled|moved|pushed|booked|set) | and | but | for | at | from | of | to | the | a | my | sometime | starting | repeating | in my | reminder | as | with (a|an)? | let's say | with a reminder | and (repeat|remind me))+ $`);
 const LOOSE_START = phrase("(to|that|about|of|for|on (!call)|and|is|it's|as|with (=a|an)) (=_)");
 const SCHOOL_STARTS = phrase('_{1,2} (starts|begins) $');
 const WILL = phrase(

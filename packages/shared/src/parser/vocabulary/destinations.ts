@@ -26,7 +26,7 @@ export const HEADING = phrase(
 
 /** What may come between a heading and its things: "my shopping list needs …". */
 export const AFTER_HEADING = phrase(
-  '(needs|should have|is missing) (to (have|include))? | with | to (include|have|add) | for (!<when>) | by adding | and (=add|put)',
+  '(needs|should (have|include)|is missing) (to (have|include))? | are (=the|to) | with | to (include|have|add) | for (!<when>) | by adding | and (=add|put)',
 );
 
 /** Stand-ins for the thing that is added: "add a new item …". */

@@ -18,7 +18,7 @@ export const OCCASIONS = wordSet(`
   performance wedding funeral reception ceremony graduation reunion shower barbecue bbq cookout picnic potluck
   playdate sleepover date gala fundraiser festival fair parade visit viewing tour trip vacation holiday retreat flight
   exam midterm birthday anniversary reservation reservations club yoga pilates zumba church mass services hearing
-  event night evening hangout get-together gathering celebration zoom assembly screening inspection fitting`);
+  event night evening hangout get-together gathering celebration zoom housewarming assembly screening inspection fitting`);
 
 /** Words that commonly stand before an occasion or a bill: they show where its name begins. */
 export const NAME_STARTERS = wordSet(`
@@ -29,7 +29,7 @@ export const NAME_STARTERS = wordSet(`
   birthday dinner lunch coffee breakfast pool block holiday christmas halloween retirement engagement surprise leaving
   housewarming farewell baby bridal book soccer football footy netball basketball baseball hockey tennis cricket rugby golf
   swim swimming dance ballet piano guitar violin music art pottery cooking yoga pilates spin gym karate judo gymnastics
-  tuition scouts hours nanny choir band math maths chem chemistry biology history english spanish french german driving tutoring evening follow-up
+  welcome uniform induction wrestling boxing smog tuition scouts hours nanny choir band math maths chem chemistry biology history english spanish french german driving tutoring evening follow-up
   car home health insurance credit card electric electricity gas water internet library lab final wifi gate door garage`);
 
 /** Verbs with which an occasion is attended, not prepared for. */

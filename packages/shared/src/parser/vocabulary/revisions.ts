@@ -4,7 +4,7 @@ const THAT = '(that|it|this|those|them) (last)? (one|bit|part|thing)? | the last
 
 /** Takes back the last thing said. */
 export const TAKE_BACK = phrase(`
-  (scratch|strike|scrap|disregard) (${THAT}) | (never mind|nevermind) (about)? (${THAT})? (=$|i|we|and|oh|okay|also|it's|he|she|they|remind|what|so|just) |
+  (scratch|strike|scrap|disregard) (${THAT}) | (never mind|nevermind) (about)? (${THAT})? (=$|i|we|and|oh|okay|also|it's|he|she|they|remind|what|so|just|buy|get|grab|call|add|pick|pay) |
   (forget (about)?|ignore|cancel|delete|skip|remove|undo|erase|don't worry about|don't bother with) (${THAT}) (=$|i|we|and|oh|okay|also|it's|remind|what|so|just|actually) |
   i take that back | don't bother $`);
 
@@ -27,7 +27,7 @@ export const CHANGE = phrase(`
 
 /** Gives an earlier thought a new time: "the meeting's at 3", "do the parcel on Monday". */
 export const RETIME = phrase(
-  "((the|my|that) (_{1,3} is|_{0,2} /.+'s/) (actually|really|now)? | do (the|my) _{1,3}) <when>",
+  "((the|my|that) (_{1,3} is|_{0,2} /.+'s/) (actually|really|now|(been)? (moved|pushed|changed) to?)? | do (the|my) _{1,3}) <when>",
 );
 
 /** Asks for the last thing said to be saved, and adds nothing to it. */

@@ -136,13 +136,13 @@ export const clockParsers = [
     dayPart: dayPartOf(part),
   })),
   pieceParser(
-    `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by|on the (=_ of))? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
+    `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by|on? the (=_ of the? /\d.*/))? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
     ({ all = '', lead, part = '' }, { after }) => {
       const isAdjective = !canFollowNumber(after) && !/^\d/.test(after);
-      if (lead && !isAdjective) return { dayPart: dayPartOf(part), isLoose: true };
+      if (lead && (!isAdjective || after === 'of')) return { dayPart: dayPartOf(part), isLoose: true };
       return {
         dayPart: dayPartOf(part),
-        needs: /^\d+:/.test(after) || /^(early|late) /.test(all) ? 'beside' : 'after',
+        needs: /^\d+:|^of$/.test(after) || /^(early|late) /.test(all) ? 'beside' : 'after',
       };
     },
   ),

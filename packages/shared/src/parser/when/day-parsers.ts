@@ -61,7 +61,7 @@ export const dayParsers = [
     },
   ),
   pieceParser(
-    `(last|this past|the past|the previous|the other) (${WEEKDAY} ${DAY_PART}?|night|evening|week|weekend|month|year|${FULL_MONTH} (${DAY})?) (!of|in ${MONTH})`,
+    `(last|this past|the past|the previous|the other) (${WEEKDAY} ${DAY_PART}?|/[a-z]{3,6}day's/|night|evening|week|weekend|month|year|${FULL_MONTH} (${DAY})?) (!of|in ${MONTH})`,
     () => ({ isPast: true }),
   ),
   pieceParser(

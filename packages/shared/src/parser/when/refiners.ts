@@ -10,7 +10,7 @@ const GLUE = phrase(
 );
 const RANGE = phrase('(to|until|through|-|up to|up until|and (ending|ends) (on|at)?) $');
 const CORRECTION = phrase(`
-  (${REPAIR_CUE_SOURCE} | no+ | sorry | (oh|or)? (actually|wait) | (actually)? make (that|it) | scratch that) (not _{1,2})? (it's|its|(he|she|they) said|make (that|it)|let's (say|do))?
+  (${REPAIR_CUE_SOURCE} | or? no+ | sorry | (oh|or)? (actually|wait) | (actually)? make (that|it) | scratch that) (not _{1,2})? (it's|its|(he|she|they) said|make (that|it)|let's (say|do))?
   (on|at|by|for|from|the)* (end: to|until)? $`);
 const CONTRAST = phrase('(not|instead of|rather than) (on|at|the)* $');
 const LONGEST_GAP = 48;
