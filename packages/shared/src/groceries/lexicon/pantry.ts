@@ -2,7 +2,7 @@ export const PASTA_SHAPES = `spaghetti, spaghettini, linguine, linguini, fettucc
 
 export const PANTRY = `
 heads: sauce, paste, dressing, marinade, glaze, puree, vinaigrette, spread, filling, topping, meal kit, dinner kit
-rice, basmati, arborio, carnaroli, risotto, sona masoori, quinoa, couscous, bulgur, bulghur, barley, farro, freekeh, spelt, kamut, millet, sorghum, teff, amaranth, buckwheat, kasha, fonio, polenta, hominy, samp, wheat, wheat berries, cracked wheat, pearl barley, pearl couscous, israeli couscous, grains, poha, sabudana, dalia, murmura, puffed rice, garri, gari, fufu, pounded yam, amala, eba, banku, kenkey, ugali, mealie meal, egusi, ogbono, attieke, farofa, rice a roni, stuffing, stove top, stove top stuffing, paxo, instant mash, potato flakes, hamburger helper
+rice, basmati, arborio, carnaroli, risotto, sona masoori, quinoa, couscous, bulgur, bulghur, barley, farro, freekeh, spelt, kamut, millet, sorghum, teff, amaranth, buckwheat, kasha, fonio, polenta, hominy, samp, wheat, wheat berries, cracked wheat, pearl barley, pearl couscous, israeli couscous, grains, poha, sabudana, dalia, murmura, puffed rice, garri, gari, fufu, pounded yam, amala, eba, banku, kenkey, ugali, mealie meal, mielie meal, maize meal, egusi, ogbono, attieke, farofa, rice a roni, stuffing, stove top, stove top stuffing, paxo, instant mash, potato flakes, hamburger helper
 * rice: basmati, jasmine, arborio, sushi, wild, brown, white, long grain, short grain, medium grain, sticky, glutinous, risotto, paella, bomba, pilau, calrose, minute, sona masoori, ponni, idli, ofada, pudding, boil in the bag, coconut
 pasta, mac and cheese, mac cheese, macaroni and cheese, macaroni cheese
 ${PASTA_SHAPES}

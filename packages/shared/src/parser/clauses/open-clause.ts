@@ -2,6 +2,7 @@ import { splitLeadIn } from '../thoughts/lead-in';
 import { findDestination, headingAt, type ListRef } from '../thoughts/destination';
 import { leadsToGrocery, shoppingAt, startsWithGrocery } from '../thoughts/groceries';
 import { ADDING, POLITE, REMINDER } from '../vocabulary/lead-ins';
+import { TAKE_BACK } from '../vocabulary/revisions';
 import { CAUSATIVE_VERBS, REPORTING_VERBS } from '../vocabulary/verbs';
 import { SUBJECT_PRONOUNS } from '../vocabulary/word-classes';
 import { combine, isDate, type When } from '../when/when';
@@ -59,7 +60,8 @@ function destinationEnd(words: Words, at: number, lists: ListRef[]): number {
 
 export function openClause(words: Words, start: number, lists: ListRef[], isInList: boolean): OpenClause {
   const heading = headingAt(words, start, lists);
-  const leadIn = splitLeadIn(words, heading?.end ?? start);
+  const takenBack = words.skip(TAKE_BACK, start);
+  const leadIn = splitLeadIn(words, heading?.end ?? (shoppingAt(words, takenBack) ? takenBack : start));
   const { intent } = leadIn;
   // "… remind me an hour before" is whole, so a lead-in after it opens the next clause.
   const reminderEnd =

@@ -131,7 +131,7 @@ function shapeOf(core: Words): Thought['shape'] {
   if (startsAction(core)) return 'action';
   const isTensed = core.tokens.some(
     ({ word }, index) =>
-      isFinite(word) ||
+      (isFinite(word) && (index > 0 || core.gap(1) < Gap.Comma)) ||
       (isPastTense(word) &&
         core.gap(index + 1) < Gap.Comma &&
         /^(the|a|my|me|us|at|to|about|on|in|so|his|her)$/.test(core.word(index + 1))),

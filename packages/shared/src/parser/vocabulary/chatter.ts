@@ -45,12 +45,12 @@ export const WARM_UP = phrase(`
 
 /** Says that what follows puts right something said before. */
 export const SECOND_THOUGHT = phrase(`
-  actually | (no|oh) wait | oh no | nah (=not) | wait (no|actually) | no (=no|sorry|actually|scratch|not|make|never|nevermind|forget|it's|that's) | sorry (!to|for|about|that|i) |
+  actually | (no|oh) wait | oh no | wait (no|actually) | no (=no|sorry|actually|scratch|not|make|never|nevermind|forget|it's|that's) | sorry (!to|for|about|that|i) |
   i (mean|meant) | or rather | correction | on second thought[s] | wait (!for|until|to|on|a|in|at|and|by|list|time[s])`);
 
 /** Cues for a slip that is put right on the spot: "Marcus, no sorry, Marcia". */
 export const REPAIR_CUE_SOURCE = `
-  (oh|or)? (nah (=not) | (hang|hold) on no+ | no+ (wait|(hang|hold) on|sorry|actually|i mean|i meant|make (that|it))+ | (wait|sorry|actually) (no+|sorry|i mean|i meant) (wait|sorry|i mean|make (that|it))* |
+  (oh|or)? ((hang|hold) on no+ | no+ (wait|(hang|hold) on|sorry|actually|i mean|i meant|make (that|it))+ | (wait|sorry|actually) (no+|sorry|i mean|i meant) (wait|sorry|i mean|make (that|it))* |
   i (mean|meant) | or rather | correction | oops)`;
 export const REPAIR_CUE = phrase(REPAIR_CUE_SOURCE);
 

@@ -136,7 +136,7 @@ export const clockParsers = [
     dayPart: dayPartOf(part),
   })),
   pieceParser(
-    `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by|on? the (=_ of the? /\d.*/))? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
+    `(first thing|early|late|later|sometime)? (lead: in the|at|during the|by|on? the (=_ of the? /[0-9].*/))? (early|late|mid)? (part: ${DAY_PART}|mornings|evenings|afternoons|nights)`,
     ({ all = '', lead, part = '' }, { after }) => {
       const isAdjective = !canFollowNumber(after) && !/^\d/.test(after);
       if (lead && (!isAdjective || after === 'of')) return { dayPart: dayPartOf(part), isLoose: true };
