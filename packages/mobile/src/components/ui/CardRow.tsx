@@ -11,17 +11,23 @@ interface CardRowProps extends ViewProps {
 /** One slice of a rounded card, so that a recycling list can draw a card row by row. Alone it is a whole card. */
 export function CardRow({ isFirst = true, isLast = true, style, ...props }: CardRowProps): ReactElement {
   const styles = useStyles();
-  return <View {...props} style={[styles.row, isFirst && styles.first, isLast && styles.last, style]} />;
+  return (
+    <View
+      {...props}
+      style={[styles.row, isFirst ? styles.first : styles.joined, isLast && styles.last, style]}
+    />
+  );
 }
 
 const useStyles = themedStyles((palette) => ({
   row: {
     overflow: 'hidden',
     borderWidth: 1,
-    borderTopWidth: 0,
     borderColor: palette.hairline,
     backgroundColor: palette.surface,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  first: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  // Unseen rather than absent: FlashList ignores a one-point difference in height, and rows would overlap.
+  joined: { borderTopColor: palette.surface },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
 }));
