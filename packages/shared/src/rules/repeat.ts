@@ -175,8 +175,10 @@ export function currentOccurrence(schedule: Schedule, now: number, zone: string)
   const { at, ...timing } = timingOf(schedule);
   if (at === null) return null;
   const today = toWall(now, zone).day;
-  const isMissed = schedule.repeat !== null && dayOfMoment(at, zone) < today;
-  const [fresh] = isMissed ? occurrencesFrom(schedule, fromWall({ day: today, minutes: 0 }, zone), zone) : [];
+  const midnight = fromWall({ day: today, minutes: 0 }, zone);
+  // Compared as instants, so that the zone is not looked up for each item's own day.
+  const isMissed = schedule.repeat !== null && (schedule.allDay ? at < today : Date.parse(at) < midnight);
+  const [fresh] = isMissed ? occurrencesFrom(schedule, midnight, zone) : [];
   return fresh && dayOfMoment(fresh.at, zone) === today ? fresh : { ...timing, at };
 }
 

@@ -4,6 +4,7 @@ import { PageTitle } from '@/components/common/PageTitle';
 import { Screen } from '@/components/common/Screen';
 import { EmptyInbox } from '@/components/inbox/EmptyInbox';
 import { InboxAlerts } from '@/components/inbox/InboxAlerts';
+import { InboxContext } from '@/components/inbox/InboxLineView';
 import { InboxList } from '@/components/inbox/InboxList';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,7 +28,11 @@ export default function InboxScreen(): ReactElement {
         <IconButton icon="settings-outline" label="Settings" onPress={() => router.navigate('/settings')} />
       </PageTitle>
       <InboxAlerts />
-      {hasLines && <InboxList inbox={inbox} lines={lines} />}
+      {hasLines && (
+        <InboxContext value={inbox}>
+          <InboxList lines={lines} justSaved={inbox.justSaved} />
+        </InboxContext>
+      )}
       {lines?.length === 0 && <EmptyInbox />}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupHeading } from '@/components/common/GroupHeading';
 import { CardRow } from '@/components/ui/CardRow';
@@ -18,7 +18,10 @@ const TITLES: Record<HeadedGroup, string> = {
   notes: 'Notes',
 };
 
-interface LineProps<Kind extends InboxLine['kind'] = InboxLine['kind']> {
+/** Reaches the rows past the list, which would measure them all again if it were redrawn. */
+export const InboxContext = createContext<Inbox | null>(null);
+
+interface LineProps<Kind extends InboxLine['kind']> {
   line: Extract<InboxLine, { kind: Kind }>;
   inbox: Inbox;
 }
@@ -58,7 +61,9 @@ function More({ line: { group, count, isOpen }, inbox }: LineProps<'more'>): Rea
   );
 }
 
-export function InboxLineView({ line, inbox }: LineProps): ReactElement {
+export function InboxLineView({ line }: { line: InboxLine }): ReactElement | null {
+  const inbox = use(InboxContext);
+  if (!inbox) return null;
   if (line.kind === 'heading') return <Heading line={line} inbox={inbox} />;
   const { held, now, toggle, toggleExpanded } = inbox;
   return (

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { Inbox, InboxLine } from '@/hooks/queries/useInbox';
+import type { InboxLine } from '@/hooks/queries/useInbox';
 import { size, space } from '@/theme/scale';
 import { InboxLineView } from './InboxLineView';
 
@@ -23,16 +23,17 @@ function reveal(list: FlashListRef<InboxLine>, first: number, last: number, heig
   list.scrollToOffset({ offset: Math.max(0, offset), animated: false });
 }
 
+const renderLine = ({ item }: { item: InboxLine }): ReactElement => <InboxLineView line={item} />;
+
 interface InboxListProps {
-  inbox: Inbox;
+  justSaved: ReadonlySet<string>;
   lines: InboxLine[];
 }
 
-export const InboxList = memo(function InboxList({ inbox, lines }: InboxListProps): ReactElement {
+export const InboxList = memo(function InboxList({ lines, justSaved }: InboxListProps): ReactElement {
   const list = useRef<FlashListRef<InboxLine>>(null);
   const [revealed, setRevealed] = useState<{ ids: ReadonlySet<string>; at: number } | null>(null);
   const height = useRef(0);
-  const { justSaved } = inbox;
 
   useEffect(() => {
     if (revealed?.ids === justSaved) return;
@@ -60,7 +61,7 @@ export const InboxList = memo(function InboxList({ inbox, lines }: InboxListProp
         data={lines}
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
-        renderItem={({ item }) => <InboxLineView line={item} inbox={inbox} />}
+        renderItem={renderLine}
         drawDistance={DRAW_DISTANCE}
         overrideProps={FIRST_DRAW}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,6 +1,6 @@
 import type { Item } from '@organizer/shared';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { startTransition, useCallback, useEffect, useRef, useState } from 'react';
 import { completeItem } from '@/stores/item-actions';
 import { clearNotice } from '@/stores/notice.store';
 import { useForeground } from '../useForeground';
@@ -21,7 +21,8 @@ export function useHeldItems(): HeldItems {
   const releaseAll = useCallback(() => {
     if (undos.current.size === 0) return;
     undos.current.clear();
-    setHeld(new Map());
+    // In one step with the regrouping, so that no row shows unticked before it goes.
+    startTransition(() => setHeld(new Map()));
   }, []);
   useFocusEffect(useCallback(() => releaseAll, [releaseAll]));
   useForeground(releaseAll);

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { remember, useDeviceMemory } from '@/stores/device-memory.store';
 import { groupItems, type GroupName } from '@/stores/inbox/groups';
 import { forgetJustSaved, useJustSavedIds } from '@/stores/inbox/just-saved';
@@ -35,7 +35,13 @@ export function useInbox(): Inbox {
   const justSaved = useJustSavedIds(({ ids }) => ids);
   const [expanded, setExpanded] = useState<GroupName[]>([]);
 
-  const groups = useMemo(() => groupItems(items.values(), now, homeZone, held), [items, held, now, homeZone]);
+  // A tick moves no row, so it is painted first and the thousands of items are gone through after.
+  const settled = useDeferredValue(useMemo(() => ({ items, held }), [items, held]));
+  const shown = held === settled.held ? items : settled.items;
+  const groups = useMemo(
+    () => groupItems(shown.values(), now, homeZone, settled.held),
+    [shown, settled.held, now, homeZone],
+  );
   const lines = useMemo(
     () => folded && inboxLines(groups, { folded, expanded, justSaved }),
     [groups, folded, expanded, justSaved],
@@ -47,7 +53,7 @@ export function useInbox(): Inbox {
   }, []);
 
   const hasThingsToDo = groups.today.length + groups.earlier.length + groups.undated.length > 0;
-  // The same object while nothing changes, so that opening a screen over the Inbox does not redraw its list.
+  // The same object while nothing changes, so that opening a screen over the Inbox does not redraw its rows.
   return useMemo(
     () => ({ lines, justSaved, hasThingsToDo, now, held, toggle, setFolded, toggleExpanded }),
     [lines, justSaved, hasThingsToDo, now, held, toggle, toggleExpanded],

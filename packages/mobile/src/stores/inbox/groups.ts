@@ -19,8 +19,10 @@ interface Day {
   homeZone: string;
   start: number;
   end: number;
-  /** Where each item was put. An edit makes a new item, so a tick works out one place again and not thousands. */
-  places: WeakMap<Item, Placed>;
+  /** Whole days count from today's start: that is exact where it matters, and needs no zone lookup. */
+  wholeDayShift: number;
+  /** Where each item was put, by id. An edit makes a new item, so a tick works out one place again and not thousands. */
+  places: Map<string, Placed>;
 }
 
 let lastDay: Day | undefined;
@@ -33,7 +35,8 @@ function dayOf(today: string, homeZone: string): Day {
     homeZone,
     start: startOf(today),
     end: startOf(addDaysTo(today, 1)),
-    places: new WeakMap(),
+    wholeDayShift: startOf(today) - Date.parse(today),
+    places: new Map(),
   };
   return lastDay;
 }
@@ -48,13 +51,11 @@ function place(item: Item, now: number, day: Day): Placed {
   const occurrence =
     item.repeat === null ? { at: stored, until: item.endAt } : currentOccurrence(item, now, day.homeZone);
   if (occurrence === null) return { item, group: null, order: 0, until: Infinity };
-  // Whole days count from today's start: that is exact where it matters, and needs no zone lookup.
-  const toTime = (moment: string): number =>
-    Date.parse(moment) + (item.allDay ? day.start - Date.parse(day.today) : 0);
-  const time = toTime(occurrence.at);
+  const shift = item.allDay ? day.wholeDayShift : 0;
+  const time = Date.parse(occurrence.at) + shift;
   const group = time < (item.allDay ? day.start + DAY_MS : day.end) ? 'today' : 'upcoming';
   if (item.startAt !== null) {
-    const end = toTime(occurrence.until ?? occurrence.at);
+    const end = Date.parse(occurrence.until ?? occurrence.at) + shift;
     const isOver = item.allDay ? end < day.start : end <= now;
     return { item, group: isOver ? null : group, order: time, until: isOver || item.allDay ? Infinity : end };
   }
@@ -77,8 +78,9 @@ export function groupItems(
   for (const stored of items) {
     const item = (stored.deletedAt === null && held?.get(stored.id)) || stored;
     if (!isOpen(item)) continue;
-    let placed = day.places.get(item);
-    if (!placed || placed.until <= now) day.places.set(item, (placed = place(item, now, day)));
+    let placed = day.places.get(item.id);
+    if (placed?.item !== item || placed.until <= now)
+      day.places.set(item.id, (placed = place(item, now, day)));
     if (placed.group) groups[placed.group].push(placed);
   }
   return groups;

@@ -9,7 +9,7 @@ import { wordsIn, type QueuedWrite } from './queued-write';
 import { rescueWrites } from './rescue';
 import { RowCache } from './row-cache';
 import { RowSet } from './row-set';
-import type { Change, RowRef } from './tables';
+import { copyTables, type Change, type RowRef } from './tables';
 import { emptyView, nextPendingIds, nextRefused, nextTables, type ReplicaView } from './view';
 
 export interface ReplicaPorts {
@@ -42,7 +42,8 @@ export class Replica {
   static async open(ports: ReplicaPorts): Promise<Replica> {
     const replica = new Replica(ports);
     const [queued] = await Promise.all([replica.loadQueue(), replica.cache.load(ports.profile, ports.now())]);
-    replica.show([...replica.cache.held.refs(), ...queued]);
+    replica.view = { ...replica.view, tables: copyTables(replica.cache.held.rows) };
+    replica.show(queued);
     return replica;
   }
 

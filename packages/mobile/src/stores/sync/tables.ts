@@ -13,6 +13,10 @@ export function emptyRowMaps(): RowMaps {
   return Object.fromEntries(ROW_KINDS.map((kind) => [kind, new Map()])) as RowMaps;
 }
 
+export function copyTables(rows: RowMaps): Tables {
+  return Object.fromEntries(ROW_KINDS.map((kind) => [kind, new Map(rows[kind])])) as RowMaps as Tables;
+}
+
 export interface RowRef {
   kind: RowKind;
   rowId: string;
