@@ -1,16 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
+import { LIST_DRAWING } from '@/components/common/list-drawing';
 import type { InboxLine } from '@/hooks/queries/useInbox';
 import { size, space } from '@/theme/scale';
 import { InboxLineView } from './InboxLineView';
 
 /** Keeps the last row clear of "Type instead" and a notice above it. */
 const FOOT_ROOM = 2 * size.row + space.md;
-/** Rows beyond the screen's edge are drawn within the tap that unfolds them, so they are kept few. */
-const DRAW_DISTANCE = 2 * size.row;
-/** A screenful at once: the list lays the page out again after every batch, and its own are of two rows. */
-const FIRST_DRAW = { initialDrawBatchSize: 16 };
 /** Time enough to answer the permission prompt. */
 const BANNER_FOLLOWS_MS = 20_000;
 
@@ -62,8 +59,7 @@ export const InboxList = memo(function InboxList({ lines, justSaved }: InboxList
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={renderLine}
-        drawDistance={DRAW_DISTANCE}
-        overrideProps={FIRST_DRAW}
+        {...LIST_DRAWING}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
