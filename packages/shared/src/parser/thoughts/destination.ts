@@ -35,9 +35,13 @@ const keyOf = (name: string): string =>
     .replace(/[^\p{L}\d]/gu, '')
     .replace(/s$/, '');
 
+const listKeys = new WeakMap<ListRef[], string[]>();
+
 function listCalled(name: string, lists: ListRef[]): ListRef | undefined {
+  const keys = listKeys.get(lists) ?? lists.map((list) => keyOf(list.name));
+  listKeys.set(lists, keys);
   const key = keyOf(name);
-  return key === '' ? undefined : lists.find((list) => keyOf(list.name) === key);
+  return key === '' ? undefined : lists[keys.indexOf(key)];
 }
 
 /** One of the user's own lists, by its name alone or with "list" after it. */

@@ -23,7 +23,8 @@ export function listsOf({ lists: all = [], groceryList = 'Groceries', into }: Pa
   const named = (name: string): ListRef | undefined =>
     all.find((list) => foldText(list.name) === foldText(name));
   return {
-    all,
+    // A copy, since their keys are remembered by array.
+    all: [...all],
     groceries: named(groceryList) ?? { name: groceryList, kind: 'grocery' },
     errands: named('Errands') ??
       all.find(({ kind }) => kind === 'errand') ?? { name: 'Errands', kind: 'errand' },
