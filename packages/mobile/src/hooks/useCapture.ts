@@ -1,5 +1,5 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useDeferredValue, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { newId } from '@/lib/ids';
 import type { Failure } from '@/lib/transcriber/transcriber';
 import { findDraft } from '@/stores/drafts.store';
@@ -10,7 +10,7 @@ import { FAILURE_MESSAGES, useDictation, type Dictation } from './useDictation';
 const NEEDS_TEXT_BOX = new Set<Failure | null>(['denied', 'offline', 'no-recognizer', 'no-microphone']);
 
 export interface Capture {
-  view: 'listening' | 'typing' | 'paused';
+  view: 'listening' | 'typing' | 'paused' | 'review';
   draftId: string;
   /** Undefined until there is something in it. */
   draft: Draft | undefined;
@@ -24,6 +24,7 @@ export interface Capture {
 /**
  * The Capture screen's course. `/capture` starts listening and `mode=type` opens the text box.
  * With `draft` it shows those words, and `mode=more` goes on listening into them.
+ * Review follows on the same screen, since a new one takes too long to mount; `mode=review` opens there.
  */
 export function useCapture(): Capture {
   const params = useLocalSearchParams<{ draft?: string; mode?: string; failure?: string }>();
@@ -44,9 +45,10 @@ export function useCapture(): Capture {
   const draft = stored && !isBlank(stored) ? stored : undefined;
   const [isTyping, setIsTyping] = useState(params.mode === 'type' || (draft?.clips.length ?? 0) > 0);
   const [hasSpoken, setHasSpoken] = useState(false);
+  const [isReviewing, setIsReviewing] = useState(params.mode === 'review');
   const wantsReview = useRef(true);
 
-  const review = (): void => router.replace({ pathname: '/review', params: { draft: draftId } });
+  const review = (): void => setIsReviewing(true);
 
   const dictation = useDictation(() => {
     const heard = findDraft(draftId);
@@ -68,13 +70,14 @@ export function useCapture(): Capture {
   // A reload then shows these words, and does not start listening again.
   const navigation = useNavigation<{ setParams: (params: object) => void }>();
   const hasWords = draft !== undefined;
+  // Deferred, as new params redraw the navigator.
+  const mode = useDeferredValue(isReviewing ? 'review' : showsTextBox ? 'type' : undefined);
   useEffect(() => {
-    if (hasWords)
-      navigation.setParams({ draft: draftId, mode: showsTextBox ? 'type' : undefined, failure: undefined });
-  }, [navigation, hasWords, draftId, showsTextBox]);
+    if (hasWords) navigation.setParams({ draft: draftId, mode, failure: undefined });
+  }, [navigation, hasWords, draftId, mode]);
 
   return {
-    view: showsTextBox ? 'typing' : isSpeaking ? 'listening' : 'paused',
+    view: isReviewing ? 'review' : showsTextBox ? 'typing' : isSpeaking ? 'listening' : 'paused',
     draftId,
     draft,
     dictation,

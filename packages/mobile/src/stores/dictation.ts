@@ -10,6 +10,7 @@ import type { RecognizerPlan } from '@/lib/transcriber/recognizer-types';
 import type { Failure, Words } from '@/lib/transcriber/transcriber';
 import { changeDraft, clipsPrefix, findDraft, putDraft } from './drafts.store';
 import { isBlank, isTooLong, withSpoken, type Draft } from './drafts/draft';
+import { warmParser } from './drafts/parse-draft';
 import { liveLists } from './list-target';
 import { useRecords } from './records.store';
 
@@ -79,6 +80,7 @@ export function dictate(draft: Draft, { onChange, onLevel, onDone }: DictationLi
       startedAt = Date.now();
       cue('start');
       timers.push(
+        setTimeout(() => warmParser(base)),
         setTimeout(warnOfLimit, LIMIT_WARNING_SEC * 1000),
         setTimeout(stop, LIMITS.recordingSec * 1000),
       );

@@ -27,7 +27,7 @@ const keyOf = (group: CardGroup): string => ('item' in group ? group.item.id : (
 
 export function ReviewView({ draft }: { draft: Draft }): ReactElement {
   const { cards, groups } = useReview(draft);
-  const { control, handleSubmit, formState } = useReviewForm(cards);
+  const { control, handleSubmit, formState } = useReviewForm(cards, draft.review !== null);
   const actions = useCardActions(draft.id);
   const { save } = useDraftExits(draft.id);
   const { isOffered, offerOnce, answer } = useAlwaysTasksOffer();

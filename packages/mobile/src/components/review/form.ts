@@ -14,7 +14,7 @@ interface ReviewValues {
 
 export type ReviewControl = Control<ReviewValues>;
 
-export function useReviewForm(cards: DraftCard[]): UseFormReturn<ReviewValues> {
+export function useReviewForm(cards: DraftCard[], isEdited: boolean): UseFormReturn<ReviewValues> {
   const values = useMemo(
     () => ({ titles: Object.fromEntries(cards.map(({ id, title }) => [id, title])) }),
     [cards],
@@ -22,6 +22,8 @@ export function useReviewForm(cards: DraftCard[]): UseFormReturn<ReviewValues> {
   const form = useForm({ resolver, values, resetOptions: { keepErrors: true } });
   // Titles also change by Undo, merging and a new reading of the transcript, none of which touches a field.
   const { trigger } = form;
-  useEffect(() => void trigger(), [trigger, values]);
+  useEffect(() => {
+ if (isEdited) void trigger();
+}, [isEdited, trigger, values]);
   return form;
 }

@@ -29,3 +29,8 @@ export function parseDraft(draft: Draft): Card[] {
     );
   });
 }
+
+/** The parser builds its tables at first use; this has that happen before the first words come. */
+export function warmParser(draft: Draft): void {
+  parseDraft({ ...draft, text: 'call Sam tomorrow at 2pm and buy milk and eggs', pauses: [] });
+}

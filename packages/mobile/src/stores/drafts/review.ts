@@ -1,4 +1,5 @@
 import { derivedCardId, foldText, noTiming, type Card, type ItemType } from '@organizer/shared';
+import { shallow } from 'zustand/shallow';
 import { namedTarget, type ListTarget } from '../list-target';
 import { selectProfile, useRecords } from '../records.store';
 import type { Draft, DraftCard, Review } from './draft';
@@ -47,13 +48,32 @@ export function readCards(draft: Draft): DraftCard[] {
   });
 }
 
+// By the draft's sittings, which stay the same while it is spoken into, and go when it goes.
+const lastReadings = new WeakMap<Draft['sittings'], { inputs: unknown[]; cards: DraftCard[] }>();
+
+/** Live cards, Review, Save all and the reminders share one reading. A card that reads as before keeps its identity. */
+function readOnce(draft: Draft): DraftCard[] {
+  const records = useRecords.getState();
+  const { id, text, pauses, listId, review, sittings } = draft;
+  const inputs = [id, text, pauses, listId, review, records.tables.list, selectProfile(records)];
+  const last = lastReadings.get(sittings);
+  if (last && shallow(last.inputs, inputs)) return last.cards;
+  const cards = readCards(draft).map((card, index) => {
+    const before = last?.cards[index];
+    return before?.id === card.id && JSON.stringify(before) === JSON.stringify(card) ? before : card;
+  });
+  lastReadings.set(sittings, { inputs, cards });
+  return cards;
+}
+
 /** The draft's cards. Where the text still reads as it did, the user's edits stand in for the parser's card. */
 export function reviewOf(draft: Draft): Review {
   const { text, review } = draft;
   if (review?.text === text) return review;
-  const parsed = readCards(draft);
+  const parsed = readOnce(draft);
+  if (!review) return { text, parsedIds: parsed.map(({ id }) => id), cards: parsed };
   const editsOf = (card: DraftCard): DraftCard[] =>
-    review?.parsedIds.includes(card.id)
+    review.parsedIds.includes(card.id)
       ? review.cards.filter(({ sources }) => sources.includes(card.id))
       : [card];
   return { text, parsedIds: parsed.map(({ id }) => id), cards: [...new Set(parsed.flatMap(editsOf))] };
