@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon } from '@/components/ui/Icon';
+import { StyleSheet } from 'react-native';
+import { LineWords } from '@/components/ui/LineWords';
+import { SwitchMark } from '@/components/ui/SwitchMark';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
 import { size, space } from '@/theme/scale';
 
 interface SwitchLineProps {
@@ -15,19 +15,8 @@ interface SwitchLineProps {
 export function SwitchLine({ label, detail, isOn, onChange }: SwitchLineProps): ReactElement {
   return (
     <Tap role="switch" aria-checked={isOn} onPress={() => onChange(!isOn)} style={styles.line}>
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="thirdText">
-            {detail}
-          </Text>
-        )}
-      </View>
-      <Icon
-        name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
-        size={26}
-        color={isOn ? 'accent' : 'thirdText'}
-      />
+      <LineWords label={label} detail={detail} />
+      <SwitchMark isOn={isOn} />
     </Tap>
   );
 }
@@ -40,5 +29,4 @@ const styles = StyleSheet.create({
     minHeight: size.row,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
 });

@@ -35,7 +35,7 @@ export function CardMenu({ menu, cards, actions, onChange }: CardMenuProps): Rea
   switch (menu.step) {
     case 'split':
       return (
-        <Sheet title="Split before which word?" onClose={close}>
+        <Sheet title="Split before…" onClose={close}>
           <ChipRow>
             <Text variant="detail" strong color="secondText">
               {words[0]}

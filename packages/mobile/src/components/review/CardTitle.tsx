@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { ErrorLine } from '@/components/ui/ErrorLine';
-import { Input } from '@/components/ui/Input';
+import { GrowingInput } from '@/components/ui/GrowingInput';
 import { Tap } from '@/components/ui/Tap';
 import { Text } from '@/components/ui/Text';
 import type { CardActions } from '@/hooks/mutations/useCardActions';
@@ -34,50 +34,28 @@ export function CardTitle({ card, control, actions, remark }: CardTitleProps): R
 
   return (
     <View style={styles.title}>
-      <View>
-        <Tap
-          aria-label={`Edit ${card.title}`}
-          aria-hidden={isEditing}
-          onPress={() => setIsEditing(true)}
-          style={styles.words}
-        >
+      {isEditing ? (
+        <GrowingInput
+          label="Title"
+          autoFocus
+          strong={isItem}
+          value={card.title}
+          onChangeText={change}
+          onBlur={finish}
+          returnKeyType="done"
+          {...submitOnEnter(finish, card.title)}
+        />
+      ) : (
+        <Tap aria-label={`Edit ${card.title}`} onPress={() => setIsEditing(true)} style={styles.words}>
           <Text strong={isItem} color={card.title.trim() === '' ? 'thirdText' : 'text'}>
             {card.title.trim() === '' ? 'No title' : card.title}
             {remark !== undefined && <Text variant="detail" color="thirdText">{`  ${remark}`}</Text>}
           </Text>
         </Tap>
-        {isEditing && (
-          <Input
-            label="Title"
-            autoFocus
-            multiline
-            value={card.title}
-            onChangeText={change}
-            onBlur={finish}
-            returnKeyType="done"
-            {...submitOnEnter(finish, card.title)}
-            style={styles.box}
-          />
-        )}
-      </View>
+      )}
       <ErrorLine message={fieldState.error?.message} />
     </View>
   );
 }
 
-const PADDING = 11;
-
-const styles = StyleSheet.create({
-  title: { flex: 1 },
-  words: { paddingVertical: PADDING },
-  // It lies over the text, which keeps giving it the right height.
-  box: {
-    ...StyleSheet.absoluteFill,
-    left: -space.sm,
-    right: -space.sm,
-    minHeight: 0,
-    paddingVertical: PADDING - 1,
-    paddingHorizontal: space.sm - 1,
-    textAlignVertical: 'top',
-  },
-});
+const styles = StyleSheet.create({ title: { flex: 1 }, words: { paddingVertical: space.md } });

@@ -23,7 +23,7 @@ export function useReviewForm(cards: DraftCard[], isEdited: boolean): UseFormRet
   // Titles also change by Undo, merging and a new reading of the transcript, none of which touches a field.
   const { trigger } = form;
   useEffect(() => {
- if (isEdited) void trigger();
-}, [isEdited, trigger, values]);
+    if (isEdited) void trigger();
+  }, [isEdited, trigger, values]);
   return form;
 }

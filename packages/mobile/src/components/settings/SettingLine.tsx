@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { LineWords } from '@/components/ui/LineWords';
+import { SwitchMark } from '@/components/ui/SwitchMark';
 import { Tap } from '@/components/ui/Tap';
-import { Text } from '@/components/ui/Text';
 import { themedStyles } from '@/hooks/usePalette';
 import { size, space } from '@/theme/scale';
 
@@ -22,14 +23,7 @@ export function SettingLine({ label, icon, detail, onPress, isOn }: SettingLineP
   const content = (
     <>
       <Icon name={icon} />
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="thirdText">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <LineWords label={label} detail={detail} />
     </>
   );
   if (!onPress) return <View style={styles.line}>{content}</View>;
@@ -44,11 +38,7 @@ export function SettingLine({ label, icon, detail, onPress, isOn }: SettingLineP
       {isOn === undefined ? (
         <Icon name="chevron-forward" size={18} color="thirdText" />
       ) : (
-        <Icon
-          name={isOn ? 'checkmark-circle' : 'ellipse-outline'}
-          size={26}
-          color={isOn ? 'accent' : 'thirdText'}
-        />
+        <SwitchMark isOn={isOn} />
       )}
     </Tap>
   );
@@ -65,5 +55,4 @@ const useStyles = themedStyles((palette) => ({
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },
-  words: { flex: 1 },
 }));

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { size, space } from '@/theme/scale';
 import { Icon, type IconName } from './Icon';
+import { LineWords } from './LineWords';
 import { Tap } from './Tap';
-import { Text } from './Text';
 
 interface ChoiceProps {
   label: string;
@@ -24,14 +24,7 @@ export function Choice({ label, onPress, detail, icon, isChosen }: ChoiceProps):
       style={styles.row}
     >
       {icon && <Icon name={icon} />}
-      <View style={styles.words}>
-        <Text>{label}</Text>
-        {detail !== undefined && (
-          <Text variant="detail" color="thirdText">
-            {detail}
-          </Text>
-        )}
-      </View>
+      <LineWords label={label} detail={detail} />
       {isChosen && <Icon name="checkmark" color="accent" />}
     </Tap>
   );
@@ -45,5 +38,4 @@ const styles = StyleSheet.create({
     minHeight: size.row,
     paddingVertical: space.sm,
   },
-  words: { flex: 1 },
 });
