@@ -49,6 +49,21 @@ test("the icon's shortcut listens, and the phone's own picker changes the card b
   expect([...entry.values()]).toMatchObject([{ text: 'Milk' }]);
 });
 
+test("the icon's shortcut starts another capture from Review, and the first one waits", async () => {
+  await signIn();
+  await openApp();
+  await press('Speak');
+  await waitFor(() => expect(Speech.start).toHaveBeenCalled());
+  await act(async () => hear('Call the plumber'));
+  await press('Stop');
+  await screen.findByRole('button', { name: 'Save all' });
+
+  await act(async () => addListener.mock.lastCall[0](setItems.mock.lastCall[0][1]));
+  expect((await screen.findByLabelText("What's on your mind?")).props.value).toBe('');
+  await press('Close');
+  expect(await screen.findByText('1 to review')).toBeTruthy();
+});
+
 test("a refused microphone leaves the text box and the way to the phone's settings", async () => {
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();

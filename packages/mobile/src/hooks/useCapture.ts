@@ -96,3 +96,11 @@ export function useCapture(): Capture {
     },
   };
 }
+
+/** Counts up when a link or the icon's shortcut asks for another capture while this screen is in Review. */
+export function useCaptureVisit(): number {
+  const isReviewing = useLocalSearchParams<{ mode?: string }>().mode === 'review';
+  const [last, setLast] = useState({ isReviewing, visit: 0 });
+  if (last.isReviewing !== isReviewing) setLast({ isReviewing, visit: last.visit + (isReviewing ? 0 : 1) });
+  return last.visit;
+}

@@ -19,4 +19,3 @@ export function useSteady<Value>(value: Value): Value {
   }, [value]);
   return steady;
 }
-

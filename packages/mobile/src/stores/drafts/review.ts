@@ -53,9 +53,9 @@ const lastReadings = new WeakMap<Draft['sittings'], { inputs: unknown[]; cards: 
 
 /** Live cards, Review, Save all and the reminders share one reading. A card that reads as before keeps its identity. */
 function readOnce(draft: Draft): DraftCard[] {
-  const records = useRecords.getState();
+  const { tables } = useRecords.getState();
   const { id, text, pauses, listId, review, sittings } = draft;
-  const inputs = [id, text, pauses, listId, review, records.tables.list, selectProfile(records)];
+  const inputs = [id, text, pauses, listId, review, tables.list, tables.entry, tables.profile];
   const last = lastReadings.get(sittings);
   if (last && shallow(last.inputs, inputs)) return last.cards;
   const cards = readCards(draft).map((card, index) => {
