@@ -12,7 +12,7 @@ import { Gap, wordSet, type Token } from './words/token';
 import { isDangling, isFinite, isFunctionWord, isVerb } from './words/word-kind';
 import { Words } from './words/words';
 
-const CUE_STARTS = wordSet('oh or no wait sorry actually i correction oops make');
+const CUE_STARTS = wordSet('oh or no nah wait sorry actually i correction oops make');
 const ENDS_REPAIR = wordSet('and also oh then plus i we okay instead please <when>');
 const REACH = 9;
 
@@ -102,6 +102,8 @@ function repairByEcho(slip: Slip): Repair | undefined {
   const first = words.word(at);
   const lastWhere = (test: (word: string) => boolean): number => said.findLastIndex(({ word }) => test(word));
   let from = lastWhere((word) => word === first);
+  // "No wait, I already did that" takes the thought back, which a later stage does.
+  if (words.word(at + 1) === 'already') return undefined;
   if (SUBJECT_PRONOUNS.has(first) && from >= 0) {
     // A new "I need to …" replaces the old one only when most of it is said again.
     const again = words.tokens.slice(at, at + said.length - from + 1).map(({ word }) => word);

@@ -81,9 +81,14 @@ export function gatherThoughts(clauses: Clause[], lists: Lists): Thought[] {
   const thoughts: Thought[] = [];
   let heading: Reading | undefined;
   let isHeadingUsed = false;
+  let isJustRevised = false;
   let preamble: Token[] = [];
   clauses.forEach((whole, index) => {
+    // In "I already mailed that, never mind" the second half only repeats the first.
+    if (isJustRevised && whole.words.skip(TAKE_BACK) === whole.words.length) return;
     const words = revise(thoughts, whole);
+    isJustRevised =
+      words.length === 0 && whole.words.tokens.some(({ word }) => /^(already|have|got)$/.test(word));
     const isLast = index === clauses.length - 1;
     if (words.length === 0 || words.has(IDLE_REMARK) || words.skip(TAKE_BACK) === words.length) return;
     if (isUnlisting(words, [clauses[index - 1], clauses[index + 1]], lists)) return;

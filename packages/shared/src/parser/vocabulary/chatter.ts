@@ -56,7 +56,7 @@ export const REPAIR_CUE = phrase(REPAIR_CUE_SOURCE);
 
 /** Cues that are ordinary words as well, so what follows must echo what came before. */
 export const FAINT_REPAIR_CUE = phrase(
-  '(actually|wait)? make (that|it) | no+ | sorry | (oh|or)? (actually|wait)',
+  '(actually|wait)? make (that|it) | no+ | nah (=not) | sorry | (oh|or)? (actually|wait)',
 );
 
 /** Whole clauses that hold no thought. */
