@@ -19,6 +19,9 @@ await withApp(async ({ server, openPhone }) => {
   async function save() {
     await button(page, 'Save all').click();
     await page.getByRole('heading', { name: 'Inbox' }).waitFor();
+    const notice = page.getByText(/saved to Inbox/);
+    await notice.waitFor();
+    await notice.waitFor({ state: 'hidden' });
   }
 
   await signIn(page, server, 'sam@example.com');
@@ -38,7 +41,6 @@ await withApp(async ({ server, openPhone }) => {
   await shoot('review');
   await save();
   await button(page, 'Dismiss').click();
-  await page.getByRole('status').getByText(/./).waitFor({ state: 'hidden' });
   await shoot('inbox');
 
   await page.emulateMedia({ colorScheme: 'dark' });
