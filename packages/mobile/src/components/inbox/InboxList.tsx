@@ -57,7 +57,8 @@ export const InboxList = memo(function InboxList({ lines, justSaved }: InboxList
         ref={list}
         data={lines}
         keyExtractor={({ key }) => key}
-        getItemType={({ kind }) => kind}
+        // FlashList can ask about a row that has just gone.
+        getItemType={(line) => line?.kind}
         renderItem={renderLine}
         {...LIST_DRAWING}
         maintainVisibleContentPosition={{ disabled: true }}
