@@ -83,7 +83,8 @@ export function Agenda({ firstDay, dayCount, today }: AgendaProps): ReactElement
       data={lines}
       renderItem={renderLine}
       keyExtractor={keyOf}
-      getItemType={typeOf}
+      // FlashList can ask about a row that has just gone.
+      getItemType={(line) => line && typeOf(line)}
       {...LIST_DRAWING}
       contentContainerStyle={styles.content}
     />

@@ -77,7 +77,8 @@ export const EntryList = memo(function EntryList(props: EntryListProps): ReactEl
         data={lines}
         renderItem={renderLine}
         keyExtractor={keyOf}
-        getItemType={typeOf}
+        // FlashList can ask about a row that has just gone.
+        getItemType={(line) => line && typeOf(line)}
         {...LIST_DRAWING}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
